@@ -1,0 +1,16 @@
+from datetime import UTC, datetime, timedelta
+
+NOW = datetime(2027, 1, 10, 12, 5, tzinfo=UTC)
+
+
+class FakeClock:
+    """A Clock that moves only when a test moves it."""
+
+    def __init__(self):
+        self.now = NOW
+
+    def __call__(self):
+        return self.now
+
+    def advance(self, **duration):
+        self.now += timedelta(**duration)
