@@ -1,0 +1,4 @@
+import { exitWithError } from './lib/errors';
+import { checkTestPrerequisites } from './lib/prerequisites';
+
+checkTestPrerequisites().catch(exitWithError);

@@ -1,0 +1,116 @@
+import { existsSync, readFileSync } from 'node:fs';
+
+import { Argument, InvalidArgumentError, program, type Command } from 'commander';
+
+import { sendControlRequest } from '@dev/trackerPlatform/controlClient';
+import { ALARM_TYPES, assertNoneRejected, type AlarmType } from '@dev/trackerPlatform/platformApi';
+import type { ControlRequest } from '@dev/trackerPlatform/platformServer';
+
+import { exitWithError } from './lib/errors';
+import { PLATFORM_URL_FILE } from './lib/paths';
+
+function getPlatformUrl(): string {
+  if (!existsSync(PLATFORM_URL_FILE)) {
+    throw new Error('The scripted tracker platform is not running. Start it with `npm run dev`.');
+  }
+  return readFileSync(PLATFORM_URL_FILE, 'utf8');
+}
+
+async function printTrackers(): Promise<void> {
+  const trackers = await sendControlRequest(getPlatformUrl(), { action: 'listTrackers' });
+  for (const { imei, name, behavior, isWithholdingAcknowledgements } of trackers) {
+    const suffix = isWithholdingAcknowledgements ? ', withholding acknowledgements' : '';
+    console.log(`${imei}  ${name.padEnd(12)}${behavior}${suffix}`);
+  }
+}
+
+async function findImei(nameOrImei: string): Promise<string> {
+  const trackers = await sendControlRequest(getPlatformUrl(), { action: 'listTrackers' });
+  const tracker = trackers.find(({ imei, name }) =>
+    [imei, name.toLowerCase()].includes(nameOrImei.toLowerCase()),
+  );
+  if (!tracker) {
+    const names = trackers.map(({ name }) => name).join(', ');
+    throw new Error(`Unknown tracker "${nameOrImei}". Choose from ${names}.`);
+  }
+  return tracker.imei;
+}
+
+function parseDayCount(text: string): number {
+  if (!/^-?\d{1,4}$/.test(text)) throw new InvalidArgumentError('Expected -9999 to 9999.');
+  return Number(text);
+}
+
+function addTrackerCommand(name: string, description: string): Command {
+  return program.command(name).description(description).argument('<tracker>', 'name or IMEI');
+}
+
+/** Adds a command that changes one tracker's state and then lists the trackers. */
+function addStateCommand(
+  name: string,
+  description: string,
+  buildRequest: (imei: string) => ControlRequest,
+): void {
+  addTrackerCommand(name, description).action(async (tracker: string) => {
+    await sendControlRequest(getPlatformUrl(), buildRequest(await findImei(tracker)));
+    await printTrackers();
+  });
+}
+
+program
+  .name('npm run tracker --')
+  .description('Control the scripted trackers of a running `npm run dev`.')
+  // Required by passThroughOptions(), which lets `expiry` take a negative argument.
+  .enablePositionalOptions();
+
+program.command('list').description('list the trackers').action(printTrackers);
+
+addTrackerCommand('alarm', "raise an alarm at the tracker's location")
+  .addArgument(new Argument('<type>', 'alarm type').choices(ALARM_TYPES))
+  .action(async (tracker: string, type: AlarmType) => {
+    const imei = await findImei(tracker);
+    const result = await sendControlRequest(getPlatformUrl(), { action: 'raiseAlarm', imei, type });
+    assertNoneRejected(result);
+    console.log(result.acceptedCount > 0 ? `Raised ${type}.` : `Dropped ${type} as a duplicate.`);
+  });
+
+addStateCommand('ride', 'ride through the demo town', (imei) => ({
+  action: 'setBehavior',
+  imei,
+  behavior: 'riding',
+}));
+addStateCommand('park', 'stop and switch the ignition off', (imei) => ({
+  action: 'setBehavior',
+  imei,
+  behavior: 'parked',
+}));
+addStateCommand(
+  'silence',
+  'stop reporting and acknowledging; Offline after 10 minutes',
+  (imei) => ({
+    action: 'setBehavior',
+    imei,
+    behavior: 'silent',
+  }),
+);
+addStateCommand('withhold', 'stop acknowledging commands; each fails after 60 s', (imei) => ({
+  action: 'setWithholding',
+  imei,
+  isWithholding: true,
+}));
+addStateCommand('resume', 'acknowledge commands again', (imei) => ({
+  action: 'setWithholding',
+  imei,
+  isWithholding: false,
+}));
+
+addTrackerCommand('expiry', 'set the days of service left')
+  .argument('<days>', '0 expires today; -1 expired yesterday', parseDayCount)
+  .passThroughOptions()
+  .action(async (tracker: string, remainingDays: number) => {
+    const imei = await findImei(tracker);
+    await sendControlRequest(getPlatformUrl(), { action: 'setRemainingDays', imei, remainingDays });
+    console.log(`Set the days of service left to ${remainingDays}.`);
+  });
+
+program.parseAsync().catch(exitWithError);

@@ -1,0 +1,52 @@
+import { expect, test, type ConsoleMessage } from '@playwright/test';
+
+import { getTestEnvironment } from './environment';
+import { applyTextScale, captureSettledScreen } from './screenshots';
+
+// Chromium logs these itself for a 4xx status or a lost connection, which tests cause on purpose.
+const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
+
+export interface PhoneOptions {
+  safeAreaInsets: { top: number; bottom: number };
+}
+
+interface BrowserFixtures {
+  captureScreen: (name: string) => Promise<void>;
+}
+
+function isConsoleProblem(message: ConsoleMessage) {
+  const isWarningOrError = ['warning', 'error'].includes(message.type());
+  return isWarningOrError && !FAILED_REQUEST_PATTERN.test(message.text());
+}
+
+export const browserTest = test.extend<PhoneOptions & BrowserFixtures>({
+  safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+
+  baseURL: ({}, provide) => provide(getTestEnvironment().previewUrl),
+
+  context: async ({ context }, provide) => {
+    const problems: string[] = [];
+    context.on('console', (message) => {
+      if (isConsoleProblem(message)) problems.push(`${message.type()}: ${message.text()}`);
+    });
+    context.on('weberror', (webError) => {
+      problems.push(`uncaught: ${webError.error().stack || webError.error().message}`);
+    });
+    await context.addInitScript((apiUrl) => {
+      Object.assign(window, { SIDESTAND_API_URL: apiUrl });
+    }, getTestEnvironment().apiUrl);
+    await applyTextScale(context);
+
+    await provide(context);
+
+    expect(problems, 'console warnings, console errors and uncaught exceptions').toEqual([]);
+  },
+
+  page: async ({ page, safeAreaInsets }, provide) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await provide(page);
+  },
+
+  captureScreen: ({ page }, provide) => provide((name) => captureSettledScreen(page, name)),
+});
