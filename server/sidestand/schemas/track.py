@@ -1,0 +1,28 @@
+from datetime import datetime
+
+from sidestand.schemas.base import ApiModel
+
+
+class TrackPoint(ApiModel):
+    ts: datetime
+    lat: float
+    lng: float
+    speed_kmh: float
+
+
+class TrackSegment(ApiModel):
+    """One trip. A segment of one point is a position that the vehicle reached during a gap."""
+
+    points: list[TrackPoint]
+    distance_meters: float
+    duration_seconds: float
+    top_speed_kmh: float
+
+
+class Track(ApiModel):
+    """The movement in a time range. The totals sum the segments and never span a gap."""
+
+    segments: list[TrackSegment]
+    distance_meters: float
+    duration_seconds: float
+    top_speed_kmh: float

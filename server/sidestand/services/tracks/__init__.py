@@ -1,0 +1,1 @@
+"""Turns stored positions into a track. `builder.build_track` lists the steps in order."""

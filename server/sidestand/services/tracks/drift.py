@@ -1,0 +1,115 @@
+"""Removes the distance that a receiver adds while the vehicle is at rest or slow."""
+
+from dataclasses import replace
+from typing import NamedTuple
+
+import numpy as np
+
+from sidestand.services.tracks.fixes import (
+    KMH_PER_METER_PER_SECOND,
+    Fixes,
+    Floats,
+    Mask,
+    compute_norms,
+    compute_prefix_sums,
+)
+from sidestand.services.tracks.motion import (
+    DRIFT_DIAMETER_METERS,
+    DRIFT_RADIUS_METERS,
+    compute_trend,
+    find_rolling_steps,
+)
+from sidestand.services.tracks.stops import find_stops
+
+MIN_NOISE_RADIUS_METERS = 5
+# Of two-dimensional Gaussian noise, 94% lies within twice the median distance.
+NOISE_RADIUS_PER_MEDIAN_DISTANCE = 2
+
+SLOW_WINDOW_SECONDS = 10
+MAX_SLOW_KMH = 7
+SLOW_FIX_SPACING_METERS = 20
+
+
+class Stop(NamedTuple):
+    """Fix indices: the first and last of a stop, and the one that represents its position."""
+
+    arrival: int
+    departure: int
+    anchor: int
+
+
+def collapse_stops(fixes: Fixes) -> Fixes:
+    """Replace each stop by its arrival and departure times, both at one representative position.
+
+    A stop at the start of `fixes` has no arrival, and one at the end has no departure.
+    """
+    is_rolling = find_rolling_steps(fixes)
+    is_rolling_fix = np.append(is_rolling, False) | np.append(False, is_rolling)
+    cores = find_stops(fixes, is_rolling)
+    position_sources = np.arange(len(fixes))
+    speed_kmh = fixes.speed_kmh.copy()
+    is_kept = np.ones(len(fixes), dtype=bool)
+    lower_bound = 0
+    for core, upper_bound in zip(
+        cores, [*(c.start + 1 for c in cores), len(fixes)][1:], strict=True
+    ):
+        stop = extend_stop(fixes, is_rolling_fix, core, slice(lower_bound, upper_bound))
+        ends = [stop.arrival, stop.departure]
+        position_sources[ends] = stop.anchor
+        speed_kmh[ends] = np.where(is_rolling_fix[ends], speed_kmh[ends], speed_kmh[ends] * 0)
+        is_kept[stop.arrival : stop.departure + 1] = False
+        is_kept[ends] = [stop.arrival > 0, stop.departure < len(fixes) - 1]
+        lower_bound = stop.departure + 1
+    return replace(
+        fixes[position_sources[is_kept]],
+        epoch_seconds=fixes.epoch_seconds[is_kept],
+        speed_kmh=speed_kmh[is_kept],
+    )
+
+
+def extend_stop(fixes: Fixes, is_rolling_fix: Mask, core: slice, bounds: slice) -> Stop:
+    """Extend the `core` of a stop, within `bounds`, to the fixes where travel ends and resumes."""
+    core = slice(max(core.start, bounds.start), core.stop)
+    distances = compute_norms(fixes.ecef[bounds] - np.median(fixes.ecef[core], axis=0))
+    first, last = core.start - bounds.start, core.stop - 1 - bounds.start
+    core_distances = distances[first : last + 1]
+    noise_radius = max(
+        NOISE_RADIUS_PER_MEDIAN_DISTANCE * float(np.median(core_distances)), MIN_NOISE_RADIUS_METERS
+    )
+    is_rolling = is_rolling_fix[bounds]
+    arrival = first - count_edge_fixes(distances[first::-1], is_rolling[first::-1], noise_radius)
+    departure = last + count_edge_fixes(distances[last:], is_rolling[last:], noise_radius)
+    # A fix taken while rolling is more accurate than any average of drift.
+    rolling_ends = [index for index in (arrival, departure) if is_rolling[index]]
+    anchor = rolling_ends[0] if rolling_ends else first + int(core_distances.argmin())
+    return Stop(bounds.start + arrival, bounds.start + departure, bounds.start + anchor)
+
+
+def count_edge_fixes(distances: Floats, is_rolling: Mask, noise_radius: float) -> int:
+    """Count the fixes after index 0 that belong to the stop; the arrays lead away from it."""
+    is_travel = is_rolling | (distances > DRIFT_DIAMETER_METERS)
+    if not is_travel.any() and distances.max() <= max(2 * noise_radius, DRIFT_RADIUS_METERS):
+        return len(distances) - 1
+    travel_index = int(is_travel.argmax()) if is_travel.any() else len(distances) - 1
+    if is_rolling[travel_index] and distances[travel_index] <= 2 * noise_radius:
+        return travel_index
+    nearby_indices = np.flatnonzero(distances[: travel_index + 1] <= noise_radius)
+    index = int(nearby_indices.max(initial=0))
+    # Travel that starts inside the noise radius shows as steadily growing distances.
+    while index > 0 and distances[index - 1] < distances[index]:
+        index -= 1
+    return index
+
+
+def thin_slow_fixes(fixes: Fixes) -> Fixes:
+    """Keep slow fixes only every few metres of progress, since shorter steps are mostly noise."""
+    if len(fixes) <= 2:
+        return fixes
+    trend_kmh = compute_trend(fixes, SLOW_WINDOW_SECONDS).speed_kmh
+    is_slow = trend_kmh < MAX_SLOW_KMH
+    progress = compute_prefix_sums(trend_kmh / KMH_PER_METER_PER_SECOND * fixes.step_seconds)
+    has_progressed = np.diff(progress // SLOW_FIX_SPACING_METERS) > 0
+    is_long = fixes.step_seconds > 2 * SLOW_WINDOW_SECONDS
+    is_thinned = is_slow & ~is_long
+    is_dropped = is_thinned[:-1] & is_thinned[1:] & ~has_progressed[:-1]
+    return fixes[~np.pad(is_dropped, 1)]

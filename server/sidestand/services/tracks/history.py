@@ -1,0 +1,51 @@
+"""Reads a device's positions in bulk and returns their track."""
+
+import asyncio
+from datetime import datetime, timedelta
+
+import numpy as np
+from sqlalchemy import text
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sidestand.database import execute_sql
+from sidestand.errors import ApiError, ErrorCode
+from sidestand.schemas.track import Track
+from sidestand.services.tracks.builder import build_track
+from sidestand.services.tracks.fixes import Floats
+
+MAX_RANGE = timedelta(days=7)
+
+# One value of packed big-endian rows, so that Python creates no object per position.
+READ_PACKED_POSITIONS = text("""
+    SELECT string_agg(
+        float8send(date_part('epoch', ts)) || float8send(lat) || float8send(lng)
+            || float8send(COALESCE(speed_kmh, 'NaN')),
+        ''
+    )
+    FROM positions
+    WHERE device_id = :device_id AND ts BETWEEN :start AND :end
+""")
+
+
+async def get_track(session: AsyncSession, device_id: int, start: datetime, end: datetime) -> Track:
+    """Return the track from `start` to `end`, both inclusive."""
+    check_range(start, end)
+    rows = await read_positions(session, device_id, start, end)
+    return await asyncio.to_thread(build_track, rows)
+
+
+def check_range(start: datetime, end: datetime) -> None:
+    if end < start:
+        raise ApiError(ErrorCode.RANGE_REVERSED, "`to` must not be earlier than `from`")
+    if end - start > MAX_RANGE:
+        raise ApiError(
+            ErrorCode.RANGE_TOO_LONG, f"`to` must be at most {MAX_RANGE.days} days after `from`"
+        )
+
+
+async def read_positions(
+    session: AsyncSession, device_id: int, start: datetime, end: datetime
+) -> Floats:
+    parameters = {"device_id": device_id, "start": start, "end": end}
+    packed_rows = (await execute_sql(session, READ_PACKED_POSITIONS, parameters)).scalar_one()
+    return np.frombuffer(packed_rows or b"", dtype=">f8").astype(np.float64).reshape(-1, 4)

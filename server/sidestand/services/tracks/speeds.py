@@ -1,0 +1,52 @@
+"""Gives every fix of a segment a usable speed."""
+
+from dataclasses import replace
+
+import numpy as np
+
+from sidestand.services.tracks.fixes import KMH_PER_METER_PER_SECOND, Fixes, Floats, compute_norms
+from sidestand.services.tracks.outliers import MAX_SPEED_KMH
+
+DERIVED_SPEED_WINDOW_SECONDS = 5
+MAX_ACCELERATION_KMH_PER_SECOND = 3
+REPORTED_SPEED_TOLERANCE_KMH = 30
+
+
+def fill_speeds(segment: Fixes) -> Fixes:
+    """Derive the speed from the positions wherever the reported one is missing or implausible.
+
+    A segment that reports 0 throughout was carried or pushed, so its speeds count as missing.
+    """
+    if len(segment) == 1:
+        return replace(segment, speed_kmh=np.nan_to_num(segment.speed_kmh))
+    is_usable = (segment.speed_kmh <= compute_speed_limits(segment)) & (segment.speed_kmh > 0).any()
+    if is_usable.all():
+        return segment
+    return replace(
+        segment, speed_kmh=np.where(is_usable, segment.speed_kmh, derive_speeds(segment))
+    )
+
+
+def compute_speed_limits(segment: Fixes) -> Floats:
+    """Return the highest speed at each fix that is consistent with one of its two steps."""
+    step_limits = (
+        segment.step_kmh
+        + segment.step_seconds * MAX_ACCELERATION_KMH_PER_SECOND
+        + REPORTED_SPEED_TOLERANCE_KMH
+    )
+    padded_limits = np.pad(step_limits, 1)
+    return np.maximum(padded_limits[:-1], padded_limits[1:]).clip(max=MAX_SPEED_KMH)
+
+
+def derive_speeds(segment: Fixes) -> Floats:
+    """Return the lower of the mean speeds before and after each fix, which ignores single jumps."""
+    seconds = segment.epoch_seconds
+    earlier = np.searchsorted(seconds, seconds[1:] - DERIVED_SPEED_WINDOW_SECONDS, side="right") - 1
+    later = np.searchsorted(seconds, seconds[:-1] + DERIVED_SPEED_WINDOW_SECONDS)
+    earlier, later = earlier.clip(min=0), later.clip(max=len(segment) - 1)
+    before = compute_norms(segment.ecef[1:] - segment.ecef[earlier]) / (
+        seconds[1:] - seconds[earlier]
+    )
+    after = compute_norms(segment.ecef[later] - segment.ecef[:-1]) / (seconds[later] - seconds[:-1])
+    speeds = np.minimum(np.append(np.inf, before), np.append(after, np.inf))
+    return (speeds * KMH_PER_METER_PER_SECOND).clip(max=MAX_SPEED_KMH)
