@@ -8,11 +8,14 @@ from collections.abc import Mapping
 from typing import Any
 
 from pydantic_core import to_json
-from sqlalchemy import CursorResult, TextClause
+from sqlalchemy import CursorResult, TextClause, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 SessionFactory = async_sessionmaker[AsyncSession]
+
+# A lost connection, an aborted transaction or an exhausted pool: the caller can try again.
+DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10

@@ -29,7 +29,9 @@ def upgrade() -> None:
         sa.Column("heading", sa.Float(), nullable=True),
         sa.Column("device_id", sa.Integer(), nullable=False),
         sa.Column("acc_on", sa.Boolean(), nullable=True),
-        sa.PrimaryKeyConstraint("device_id", "ts"),
+        sa.PrimaryKeyConstraint(
+            "device_id", "ts", postgresql_include=["lat", "lng", "speed_kmh", "acc_on"]
+        ),
     )
     op.create_table(
         "rate_limit_counters",
@@ -86,10 +88,7 @@ def upgrade() -> None:
         sa.Column("outage_ended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reminded_expires_at", sa.Date(), nullable=True),
         sa.Column("reminded_threshold_days", sa.Integer(), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["imei"],
-            ["trackers.imei"],
-        ),
+        sa.ForeignKeyConstraint(["imei"], ["trackers.imei"]),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("imei"),

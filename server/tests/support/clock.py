@@ -14,3 +14,12 @@ class FakeClock:
 
     def advance(self, **duration):
         self.now += timedelta(**duration)
+
+
+def get_time_ago(**duration):
+    return NOW - timedelta(**duration)
+
+
+def format_time(value):
+    """Format a UTC datetime as the API does."""
+    return value.isoformat().replace("+00:00", "Z")

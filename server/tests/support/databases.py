@@ -9,6 +9,7 @@ import psycopg
 from alembic.config import Config
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
+from sqlmodel import func, select
 
 ADMIN_URL = os.environ.get("DATABASE_URL", "postgresql://postgres:postgres@localhost:5432/postgres")
 SERVER_DIRECTORY = Path(__file__).parents[2]
@@ -43,3 +44,7 @@ def drop_connections(database_url):
 
 def build_alembic_config(database_url):
     return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
+
+
+def count_rows(database, model):
+    return database.exec(select(func.count()).select_from(model)).one()

@@ -1,0 +1,87 @@
+"""Bodies that the tracker platform sends and receives."""
+
+from datetime import date
+from enum import StrEnum, auto
+from typing import Annotated, Any
+
+from pydantic import AfterValidator, AwareDatetime, Field
+
+from sidestand.models.alarm import AlarmType
+from sidestand.schemas.base import ApiModel, Imei
+
+MAX_BATCH_SIZE = 5_000
+
+
+def discard_negative(value: float) -> float | None:
+    """Trackers send -1 for a reading that they do not have."""
+    return None if value < 0 else value
+
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+Reading = Annotated[float, Field(le=1_000), AfterValidator(discard_negative)]
+Heading = Annotated[float, Field(le=360), AfterValidator(discard_negative)]
+
+
+class ProvisionRequest(ApiModel):
+    expires_at: date = Field(description="The last day of service.")
+    nominal_voltage: int | None = Field(
+        default=None, ge=1, le=1_000, description="If omitted: 12 at first, then unchanged."
+    )
+
+
+class Tracker(ApiModel):
+    imei: str
+    expires_at: date
+    nominal_voltage: int
+
+
+class PositionRecord(ApiModel):
+    imei: Imei
+    ts: AwareDatetime = Field(description="ISO 8601 with a zone, or epoch seconds or milliseconds.")
+    lat: Latitude
+    lng: Longitude
+    speed_kmh: Reading | None = None
+    heading: Heading | None = None
+    acc_on: bool | None = None
+    voltage: Reading | None = None
+
+
+class AlarmRecord(ApiModel):
+    """The time and coordinates are read leniently: an alarm is never rejected for them."""
+
+    imei: Imei
+    type: AlarmType
+    ts: Any = Field(default=None, description="As a position's. If unusable: the receipt time.")
+    lat: Any = Field(default=None, description="Degrees. If unusable: the last known position.")
+    lng: Any = Field(default=None, description="Degrees. If unusable: the last known position.")
+
+
+class RejectCode(StrEnum):
+    ACC_DISARMED = auto()
+    BEFORE_BINDING = auto()
+    DEVICE_NOT_BOUND = auto()
+    FUTURE_TIME = auto()
+    INVALID_ACC_ON = auto()
+    INVALID_COORDINATES = auto()
+    INVALID_HEADING = auto()
+    INVALID_IMEI = auto()
+    INVALID_RECORD = auto()
+    INVALID_SPEED = auto()
+    INVALID_TIME = auto()
+    INVALID_TYPE = auto()
+    INVALID_VOLTAGE = auto()
+    MISSING_TIME_ZONE = auto()
+    NO_FIX = auto()
+    SERVICE_EXPIRED = auto()
+
+
+class RejectedRecord(ApiModel):
+    index: int
+    code: RejectCode
+
+
+class IngestResult(ApiModel):
+    accepted_count: int
+    duplicate_count: int
+    rejected: list[RejectedRecord]

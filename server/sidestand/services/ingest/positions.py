@@ -1,0 +1,89 @@
+"""Position ingest: lock the batch's devices, apply the rules in Python, write in bulk."""
+
+from collections.abc import Sequence
+from datetime import UTC, date, datetime, timedelta
+
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sidestand.models.alarm import AlarmType
+from sidestand.models.device import Device
+from sidestand.schemas.platform import IngestResult, PositionRecord, RejectCode
+from sidestand.services.alarms.raising import raise_alarms
+from sidestand.services.alarms.rules import AlarmCandidate
+from sidestand.services.devices import lock_devices
+from sidestand.services.ingest.device_state import DeviceState, apply_fix, is_newest_fix
+from sidestand.services.ingest.position_storage import lock_device_states, store_positions
+from sidestand.services.ingest.records import (
+    MAX_CLOCK_SKEW,
+    build_result,
+    check_binding,
+    has_fix,
+    parse_batch,
+)
+from sidestand.services.status import is_low_voltage
+
+GPS_EPOCH = datetime(1980, 1, 6, tzinfo=UTC)
+# The GPS week number has 10 bits. Old firmware reports dates this much too early.
+GPS_WEEK_ROLLOVER = timedelta(weeks=1024)
+ROLLOVER_TOLERANCE = timedelta(days=1)
+
+
+async def record_positions(
+    session: AsyncSession, batch: Sequence[object], now: datetime, today: date
+) -> IngestResult:
+    records, rejections = parse_batch(batch, lambda value: parse_position(value, now))
+    states = await lock_device_states(session, {record.imei for record in records.values()})
+
+    fixes: list[tuple[DeviceState, PositionRecord]] = []
+    for index, record in records.items():
+        state = states.get(record.imei)
+        if state is None:
+            rejections[index] = RejectCode.DEVICE_NOT_BOUND
+        elif code := check_binding(record.ts, state.history_starts_at, state.expires_at, today):
+            rejections[index] = code
+        else:
+            fixes.append((state, record))
+    fixes.sort(key=lambda pair: pair[1].ts)
+
+    changed_states: dict[int, DeviceState] = {}
+    low_voltage_fixes: list[PositionRecord] = []
+    for state, fix in fixes:
+        if is_newest_fix(state, fix):
+            apply_fix(state, fix, now)
+            changed_states[state.id] = state
+            if is_low_voltage(fix.voltage, state.nominal_voltage):
+                low_voltage_fixes.append(fix)
+
+    accepted_count = await store_positions(session, fixes, changed_states.values())
+    if low_voltage_fixes:
+        await raise_low_voltage_alarms(session, low_voltage_fixes, now)
+    return build_result(len(batch), accepted_count, rejections)
+
+
+def parse_position(value: object, now: datetime) -> PositionRecord | RejectCode:
+    record = PositionRecord.model_validate(value)
+    if not has_fix(record.lat, record.lng):
+        return RejectCode.NO_FIX
+    age = now - record.ts
+    if abs(age - GPS_WEEK_ROLLOVER) <= ROLLOVER_TOLERANCE:
+        age -= GPS_WEEK_ROLLOVER
+    if age < -MAX_CLOCK_SKEW:
+        return RejectCode.FUTURE_TIME
+    if record.ts < GPS_EPOCH:
+        return RejectCode.INVALID_TIME
+    # In UTC: ISO 8601 allows offsets that PostgreSQL refuses.
+    record.ts = now - age
+    return record
+
+
+async def raise_low_voltage_alarms(
+    session: AsyncSession, fixes: Sequence[PositionRecord], now: datetime
+) -> None:
+    devices = await lock_devices(session, col(Device.imei).in_({fix.imei for fix in fixes}))
+    device_by_imei = {device.imei: device for device in devices}
+    candidates = [
+        AlarmCandidate(device_by_imei[fix.imei], AlarmType.LOW_VOLTAGE, fix.ts, (fix.lat, fix.lng))
+        for fix in fixes
+    ]
+    await raise_alarms(session, candidates, now)

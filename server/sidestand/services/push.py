@@ -1,0 +1,125 @@
+"""The durable push queue: one per registered phone, emptied only by acknowledgements."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+from functools import cache
+from uuid import UUID
+from zoneinfo import available_timezones
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, delete, select
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sidestand.errors import ApiError, ErrorCode
+from sidestand.models.device import Device
+from sidestand.models.push import PushMessage, PushRegistration
+from sidestand.models.user import UserSession
+from sidestand.schemas.push import PushPayload, RegisterPushRequest, TestPayload
+from sidestand.services.sessions import Caller, build_session_ended_error
+from sidestand.services.signals import Signal, send_signal
+
+MAX_LISTED_MESSAGES = 100
+MESSAGE_RETENTION = timedelta(days=30)
+
+# FOR KEY SHARE: a concurrent sign-out waits, instead of failing the insert that follows.
+KEY_SHARE_LOCK = {"read": True, "key_share": True}
+
+get_time_zone_names = cache(available_timezones)
+
+
+async def register_phone(
+    session: AsyncSession, caller: Caller, request: RegisterPushRequest, now: datetime
+) -> None:
+    """Register the caller's session, and drop the phone's registrations under other sessions."""
+    if await session.get(UserSession, caller.session_id, with_for_update=KEY_SHARE_LOCK) is None:
+        raise build_session_ended_error()
+    await session.exec(
+        delete(PushRegistration).where(
+            col(PushRegistration.device_token) == request.device_token,
+            col(PushRegistration.session_id) != caller.session_id,
+        )
+    )
+    values = {
+        "device_token": request.device_token,
+        "platform": request.platform,
+        # The zone only formats mail. An unknown one must not cost the phone its alarms.
+        "time_zone": request.time_zone if request.time_zone in get_time_zone_names() else "UTC",
+        "updated_at": now,
+    }
+    await session.exec(
+        insert(PushRegistration)
+        .values(session_id=caller.session_id, user_id=caller.user_id, **values)
+        .on_conflict_do_update(index_elements=["session_id"], set_=values)
+    )
+
+
+async def queue_messages(
+    session: AsyncSession, payloads: Sequence[tuple[Device, PushPayload]], now: datetime
+) -> None:
+    """Queue each payload, in order, for every registered phone of its device's owner."""
+    if not payloads:
+        return
+    registrations = await session.exec(
+        select(PushRegistration.user_id, PushRegistration.session_id)
+        .where(col(PushRegistration.user_id).in_({device.owner_id for device, _ in payloads}))
+        .with_for_update(read=True, key_share=True)
+    )
+    session_ids_by_user = defaultdict(list)
+    for user_id, session_id in registrations:
+        session_ids_by_user[user_id].append(session_id)
+    await send_signal(session, Signal.PUSH_AVAILABLE, session_ids_by_user)
+    session.add_all(
+        build_message(session_id, device.id, payload, now)
+        for device, payload in payloads
+        for session_id in session_ids_by_user[device.owner_id]
+    )
+
+
+async def queue_test_message(session: AsyncSession, caller: Caller, now: datetime) -> None:
+    if not await session.get(PushRegistration, caller.session_id, with_for_update=KEY_SHARE_LOCK):
+        raise build_not_registered_error()
+    session.add(build_message(caller.session_id, None, TestPayload(ts=now), now))
+    await send_signal(session, Signal.PUSH_AVAILABLE, [caller.user_id])
+
+
+async def list_messages(session: AsyncSession, caller: Caller) -> Sequence[PushMessage]:
+    statement = (
+        select(PushMessage)
+        .where(PushMessage.session_id == caller.session_id)
+        .order_by(col(PushMessage.sequence_number))
+        .limit(MAX_LISTED_MESSAGES)
+    )
+    messages = (await session.exec(statement)).all()
+    if not messages and await session.get(PushRegistration, caller.session_id) is None:
+        raise build_not_registered_error()
+    return messages
+
+
+async def acknowledge_message(session: AsyncSession, caller: Caller, message_id: UUID) -> None:
+    """Remove the message from the caller's queue. Repeating this changes nothing."""
+    await session.exec(
+        delete(PushMessage).where(
+            col(PushMessage.id) == message_id, col(PushMessage.session_id) == caller.session_id
+        )
+    )
+
+
+async def delete_old_messages(session: AsyncSession, now: datetime) -> None:
+    is_old = col(PushMessage.created_at) < now - MESSAGE_RETENTION
+    await session.exec(delete(PushMessage).where(is_old))
+
+
+def build_message(
+    session_id: UUID, device_id: int | None, payload: PushPayload, now: datetime
+) -> PushMessage:
+    return PushMessage(
+        session_id=session_id,
+        device_id=device_id,
+        payload=payload.model_dump(mode="json", by_alias=True),
+        created_at=now,
+    )
+
+
+def build_not_registered_error() -> ApiError:
+    return ApiError(ErrorCode.PUSH_REGISTRATION_NOT_FOUND, "This session has no push registration")

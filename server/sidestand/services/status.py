@@ -1,0 +1,28 @@
+"""What a device's latest readings mean."""
+
+from datetime import datetime, timedelta
+
+from sidestand.schemas.device import DeviceStatus
+
+OFFLINE_AFTER = timedelta(minutes=10)
+MOVING_ABOVE_KMH = 5
+LOW_VOLTAGE_BELOW = 11.5
+LOW_VOLTAGE_NOMINAL_VOLTAGE = 12
+
+
+def get_device_status(
+    last_fix_at: datetime | None, speed_kmh: float | None, now: datetime
+) -> DeviceStatus:
+    if last_fix_at is None or now - last_fix_at > OFFLINE_AFTER:
+        return DeviceStatus.OFFLINE
+    if speed_kmh is not None and speed_kmh > MOVING_ABOVE_KMH:
+        return DeviceStatus.MOVING
+    return DeviceStatus.PARKED
+
+
+def is_low_voltage(voltage: float | None, nominal_voltage: int) -> bool:
+    return (
+        voltage is not None
+        and voltage < LOW_VOLTAGE_BELOW
+        and nominal_voltage == LOW_VOLTAGE_NOMINAL_VOLTAGE
+    )
