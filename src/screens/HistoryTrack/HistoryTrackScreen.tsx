@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { MessageView } from '@/components/MessageView';
+import { ServiceExpiredView } from '@/components/ServiceExpiredView';
+import { useDevice } from '@/hooks/useDevice';
+import { useRenewService } from '@/hooks/useRenewService';
+import type { ScreenProps } from '@/navigation/types';
+
+import type { Period } from './period';
+import { TrackView } from './TrackView';
+import { useTrack } from './useTrack';
+
+const TITLE = 'History Track';
+
+export function HistoryTrackScreen({
+  navigation,
+  route,
+}: ScreenProps<'HistoryTrack'>): ReactElement {
+  const device = useDevice(route.params.imei);
+  const renewService = useRenewService();
+  const [period, setPeriod] = useState<Period>('today');
+  const query = useTrack(device, period);
+
+  if (device && !query.isExpired) {
+    return (
+      <TrackView
+        title={TITLE}
+        device={device}
+        query={query}
+        period={period}
+        onPeriodChange={setPeriod}
+        onBack={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <View className="flex-1 bg-page">
+      <Header title={TITLE} onBack={navigation.goBack} />
+      {device ? (
+        <ServiceExpiredView onRenew={renewService} />
+      ) : (
+        <MessageView
+          icon="link-variant-off"
+          title="Device not on your account"
+          message="This device has been unbound, and its trips were deleted."
+        >
+          <Button label="Back to Home" onPress={navigation.goBack} />
+        </MessageView>
+      )}
+    </View>
+  );
+}
