@@ -41,7 +41,7 @@ function unprojectLatitude(ordinate: number): number {
   return (Math.atan(Math.sinh((-ordinate * Math.PI) / 180)) * 180) / Math.PI;
 }
 
-function getPointsPerDegree(zoom: number): number {
+export function getPointsPerDegree(zoom: number): number {
   return (WORLD_SIZE_POINTS * 2 ** zoom) / 360;
 }
 

@@ -20,6 +20,8 @@ interface DeviceMarkerProps {
   status: DeviceStatus;
   /** Degrees clockwise from north. Shown only while `status` is moving. */
   heading: number | null;
+  /** Draws an outdated position: a pale ring, with no halo or heading. */
+  isStale?: boolean;
 }
 
 export function DeviceMarker({
@@ -27,11 +29,13 @@ export function DeviceMarker({
   coordinate,
   status,
   heading,
+  isStale = false,
 }: DeviceMarkerProps): ReactElement {
   const { Marker } = useServices().map;
   const [displayedAvatarUrl, setDisplayedAvatarUrl] = useState<string | null>(null);
-  const statusColor = colors[tones[DEVICE_STATUS_APPEARANCE[status].tone].accent];
-  const arrowDegrees = status === 'moving' ? heading : null;
+  const statusColor =
+    colors[isStale ? 'disabled' : tones[DEVICE_STATUS_APPEARANCE[status].tone].accent];
+  const arrowDegrees = status === 'moving' && !isStale ? heading : null;
 
   return (
     <Marker
@@ -40,11 +44,11 @@ export function DeviceMarker({
       size={MARKER_SIZE}
       zIndex={10}
       accessibilityLabel={`${nickname} on the map`}
-      appearanceKey={[status, arrowDegrees, avatarUrl, displayedAvatarUrl].join()}
+      appearanceKey={[statusColor, arrowDegrees, avatarUrl, displayedAvatarUrl].join()}
     >
       <View
-        className="absolute inset-0 rounded-full opacity-[0.18]"
-        style={{ backgroundColor: statusColor }}
+        className="absolute inset-0 rounded-full"
+        style={{ backgroundColor: statusColor, opacity: isStale ? 0 : 0.18 }}
       />
       {arrowDegrees !== null && (
         <View aria-label={`Heading ${Math.round(arrowDegrees)}°`} className="absolute inset-0">

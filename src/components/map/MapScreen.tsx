@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,18 @@ import type { Coordinate } from '@/utils/geodesy';
 
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
+
+/** The sheet yields this much map to the subject, as long as it keeps MIN_SHEET_HEIGHT. */
+const MIN_MAP_HEIGHT = 96;
+const MIN_SHEET_HEIGHT = 180;
+const MAX_SHEET_FRACTION = 0.6;
+
+const styles = StyleSheet.create({ touchTransparent: { pointerEvents: 'box-none' } });
+
+function getMaxSheetHeight(screenHeight: number, controlsHeight: number): number {
+  const availableHeight = screenHeight - controlsHeight - MIN_MAP_HEIGHT;
+  return Math.max(MIN_SHEET_HEIGHT, Math.min(screenHeight * MAX_SHEET_FRACTION, availableHeight));
+}
 
 interface MapScreenProps {
   /** The coordinates that the camera frames until the rider pans. */
@@ -24,6 +36,8 @@ interface MapScreenProps {
   mapContent: ReactNode;
   /** True when a tab bar already keeps the sheet clear of the home indicator. */
   isAboveTabBar?: boolean;
+  /** Stays in view at the bottom of the sheet while `children` scroll. */
+  footer?: ReactNode;
   /** The sheet's content. It scrolls when it does not fit. */
   children: ReactNode;
 }
@@ -37,17 +51,24 @@ export function MapScreen({
   banners,
   mapContent,
   isAboveTabBar = false,
+  footer,
   children,
 }: MapScreenProps): ReactElement {
   const { MapView } = useServices().map;
   const safeAreaInsets = useSafeAreaInsets();
+  const [screenHeight, setScreenHeight] = useState<number | null>(null);
   const [controlsHeight, setControlsHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
   const [pannedFocusKey, setPannedFocusKey] = useState<string | null>(null);
   const isFollowing = pannedFocusKey !== focusKey;
+  if (isFollowing && pannedFocusKey !== null) setPannedFocusKey(null);
+  const paddingBottom = (isAboveTabBar ? 0 : safeAreaInsets.bottom) + 12;
 
   return (
-    <View className="flex-1 justify-between bg-page">
+    <View
+      className="flex-1 justify-between bg-page"
+      onLayout={(event) => setScreenHeight(event.nativeEvent.layout.height || null)}
+    >
       <View className="absolute inset-0">
         <MapView
           focus={focus}
@@ -59,11 +80,14 @@ export function MapScreen({
         </MapView>
       </View>
       <View
-        className="pointer-events-box-none gap-2.5 px-4"
-        style={{ paddingTop: safeAreaInsets.top + 10 }}
+        className="gap-2.5 px-4"
+        style={[styles.touchTransparent, { paddingTop: safeAreaInsets.top + 10 }]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
-        <View className="pointer-events-box-none flex-row items-center justify-between gap-2.5">
+        <View
+          className="flex-row items-center justify-between gap-2.5"
+          style={styles.touchTransparent}
+        >
           {header}
           <IconButton
             {...followButton}
@@ -75,18 +99,29 @@ export function MapScreen({
       </View>
       <Animated.View
         entering={FadeInDown}
-        style={{ maxHeight: '60%', flexShrink: 1 }}
+        style={{
+          maxHeight:
+            screenHeight === null
+              ? `${MAX_SHEET_FRACTION * 100}%`
+              : getMaxSheetHeight(screenHeight, controlsHeight),
+          flexShrink: 1,
+        }}
         onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
       >
         <View className="shrink rounded-t-sheet bg-card" style={shadows.sheet}>
           <ScrollView bounces={false} className="rounded-t-sheet">
             <View
               className="gap-3 px-gutter pt-5"
-              style={{ paddingBottom: (isAboveTabBar ? 0 : safeAreaInsets.bottom) + 12 }}
+              style={{ paddingBottom: footer ? 12 : paddingBottom }}
             >
               {children}
             </View>
           </ScrollView>
+          {footer && (
+            <View className="border-t border-control px-gutter pt-2" style={{ paddingBottom }}>
+              {footer}
+            </View>
+          )}
         </View>
       </Animated.View>
     </View>

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { Device } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { DeviceMarker } from '@/components/map/DeviceMarker';
+import { MapScreen } from '@/components/map/MapScreen';
+import { usePositionPolling } from '@/hooks/usePositionPolling';
+import { getCoordinate } from '@/utils/geodesy';
+
+import { AlertDeliveryBanner } from './AlertDeliveryBanner';
+import { DeviceShortcuts } from './DeviceShortcuts';
+import { ExpiredHome } from './ExpiredHome';
+import { ExpiryBanner } from './ExpiryBanner';
+import { StatusCardSkeleton } from './HomeSkeleton';
+import { PositionError } from './PositionError';
+import { ReconnectingBanner } from './ReconnectingBanner';
+import { StatusCard } from './StatusCard';
+
+/** Below this window height, at normal text size, the sheet scrolls and Find Vehicle is pinned. */
+const COMPACT_WINDOW_HEIGHT = 700;
+
+interface DeviceHomeProps {
+  device: Device;
+  header: ReactNode;
+}
+
+export function DeviceHome({ device, header }: DeviceHomeProps): ReactElement {
+  const { imei } = device;
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  // Polling continues after expiry, which is how a renewal is noticed.
+  const { snapshot, isReconnecting, isStale, error, refresh } = usePositionPolling(imei);
+  const position = snapshot?.position;
+  const coordinate = useMemo(() => position && getCoordinate(position), [position]);
+  const focus = useMemo(() => (coordinate ? [coordinate] : []), [coordinate]);
+
+  if (device.isExpired) return <ExpiredHome device={device} header={header} />;
+
+  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
+  const findVehicleButton = (
+    <Button
+      icon="navigation-variant"
+      label="Find Vehicle"
+      onPress={() => navigation.navigate('FindVehicle', { imei })}
+    />
+  );
+
+  return (
+    <MapScreen
+      isAboveTabBar
+      focus={focus}
+      focusKey={imei}
+      followButton={{ icon: 'crosshairs-gps', accessibilityLabel: 'Follow the bike' }}
+      header={header}
+      banners={
+        <>
+          {snapshot && isReconnecting && <ReconnectingBanner snapshot={snapshot} />}
+          <AlertDeliveryBanner />
+          <ExpiryBanner device={device} />
+        </>
+      }
+      mapContent={
+        position &&
+        coordinate && (
+          <DeviceMarker
+            key={imei}
+            device={device}
+            coordinate={coordinate}
+            status={position.status}
+            heading={position.heading}
+            isStale={isStale}
+          />
+        )
+      }
+      footer={isCompact && findVehicleButton}
+    >
+      {snapshot && <StatusCard device={device} snapshot={snapshot} isStale={isStale} />}
+      {!snapshot &&
+        (error ? <PositionError error={error} onRetry={refresh} /> : <StatusCardSkeleton />)}
+      {!isCompact && findVehicleButton}
+      <DeviceShortcuts imei={imei} />
+    </MapScreen>
+  );
+}

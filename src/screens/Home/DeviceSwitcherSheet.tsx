@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { api } from '@/api/api';
+import type { Device } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { ModalSheet } from '@/components/ModalSheet';
+import { Pill } from '@/components/Pill';
+import { Skeleton } from '@/components/Skeleton';
+import { StatusPill } from '@/components/StatusPill';
+import { Text } from '@/components/Text';
+import { deviceSelected } from '@/store/devicesSlice';
+import { useAppDispatch } from '@/store/hooks';
+
+import { NO_FIX_APPEARANCE } from './StatusCard';
+
+type RefreshState = 'loading' | 'failed' | 'loaded';
+
+/** Reloads the devices on mount, because the stored list's statuses may be hours old. */
+function useDeviceRefresh(): RefreshState {
+  const [listDevices, { isSuccess, isError, isFetching }] = api.useLazyListDevicesQuery();
+  useEffect(() => void listDevices(), [listDevices]);
+  if (isFetching) return 'loading';
+  if (isError) return 'failed';
+  return isSuccess ? 'loaded' : 'loading';
+}
+
+interface DeviceStatusProps {
+  device: Device;
+  refreshState: RefreshState;
+}
+
+function DeviceStatus({ device, refreshState }: DeviceStatusProps): ReactElement {
+  if (device.isExpired) return <Pill tone="danger" icon="calendar-remove" label="Expired" />;
+  if (refreshState === 'loading') return <Skeleton className="h-[31px] w-24 rounded-full" />;
+  if (refreshState === 'failed') {
+    return <Pill tone="warning" icon="cloud-off-outline" label="Status unknown" />;
+  }
+  if (device.lastFixAt === null) return <Pill {...NO_FIX_APPEARANCE} />;
+  return <StatusPill status={device.status} />;
+}
+
+interface DeviceSwitcherSheetProps {
+  devices: Device[];
+  selectedImei: string;
+  onClose: () => void;
+}
+
+export function DeviceSwitcherSheet({
+  devices,
+  selectedImei,
+  onClose,
+}: DeviceSwitcherSheetProps): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const refreshState = useDeviceRefresh();
+
+  return (
+    <ModalSheet title="Your devices" onClose={onClose}>
+      <View role="radiogroup" className="gap-2">
+        {devices.map((device) => {
+          const isSelected = device.imei === selectedImei;
+          return (
+            <Pressable
+              key={device.imei}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => {
+                dispatch(deviceSelected(device.imei));
+                onClose();
+              }}
+              className={`flex-row items-center gap-3 rounded-card border-2 p-3 active:opacity-70 ${isSelected ? 'border-ink bg-card' : 'border-page bg-page'}`}
+            >
+              <Avatar kind="device" avatarUrl={device.avatarUrl} size={48} />
+              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                <Text variant="strong" className="shrink">
+                  {device.nickname}
+                </Text>
+                <DeviceStatus device={device} refreshState={refreshState} />
+              </View>
+              <Icon
+                name={isSelected ? 'check-circle' : 'circle-outline'}
+                color={isSelected ? 'ink' : 'disabled'}
+              />
+            </Pressable>
+          );
+        })}
+      </View>
+      <Button
+        variant="secondary"
+        icon="plus"
+        label="Add Device"
+        onPress={() => {
+          onClose();
+          navigation.navigate('AddDevice');
+        }}
+      />
+    </ModalSheet>
+  );
+}
