@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
 import { generateEndpoints } from '@rtk-query/codegen-openapi';
 
@@ -6,8 +7,10 @@ import config from '../../openapi-codegen.config.json';
 import { exitWithError } from './lib/errors';
 
 async function checkGeneratedClient(): Promise<void> {
+  // Without `outputFile` the generator returns the source, and imports `apiFile` as given.
   const { outputFile, ...options } = config;
-  const expectedSource = await generateEndpoints(options);
+  const apiFile = `./${path.posix.relative(path.posix.dirname(outputFile), config.apiFile)}`;
+  const expectedSource = await generateEndpoints({ ...options, apiFile });
   if ((await readFile(outputFile, 'utf8')) !== expectedSource) {
     throw new Error(`${outputFile} is out of date. Run \`npm run generate:api\`.`);
   }

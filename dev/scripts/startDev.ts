@@ -1,5 +1,4 @@
-import { rmSync } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { constants } from 'node:os';
 import path from 'node:path';
 
@@ -27,7 +26,8 @@ import {
 } from './lib/database';
 import { exitWithError } from './lib/errors';
 import { buildLoopbackUrl } from './lib/loopback';
-import { PLATFORM_URL_FILE, STATE_DIRECTORY } from './lib/paths';
+import { STATE_DIRECTORY } from './lib/paths';
+import { findPlatformUrl, publishPlatformUrl } from './lib/platformUrlFile';
 import { checkDevPrerequisites } from './lib/prerequisites';
 import { buildPreviewUrl, startPreview } from './lib/preview';
 
@@ -65,6 +65,7 @@ Sidestand is running. Ctrl-C stops it.
 }
 
 async function startDev({ reset }: { reset?: boolean }): Promise<void> {
+  if (await findPlatformUrl()) throw new Error('`npm run dev` is already running. Stop it first.');
   await checkDevPrerequisites();
   await mkdir(STATE_DIRECTORY, { recursive: true });
 
@@ -78,6 +79,7 @@ async function startDev({ reset }: { reset?: boolean }): Promise<void> {
   const platformApi = new PlatformApi(apiUrl);
   const fleet = new TrackerFleet(platformApi);
   const platform = await startPlatformServer(fleet);
+  publishPlatformUrl(platform.url);
   const smtpSink = await startSmtpSink(printMail);
   const apiServer = await startApiServer({
     port: apiPort,
@@ -94,8 +96,6 @@ async function startDev({ reset }: { reset?: boolean }): Promise<void> {
     await setDatabaseComment(DATABASE_NAME, SEEDED_COMMENT);
   }
   DEMO_TRACKER_SCRIPTS.forEach((script) => fleet.addTracker(script));
-  await writeFile(PLATFORM_URL_FILE, platform.url);
-  process.once('exit', () => rmSync(PLATFORM_URL_FILE, { force: true }));
 
   const preview = await startPreview(previewPort, apiUrl);
   printSummary(preview.url, apiUrl);

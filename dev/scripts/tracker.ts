@@ -1,23 +1,25 @@
-import { existsSync, readFileSync } from 'node:fs';
-
 import { Argument, InvalidArgumentError, program, type Command } from 'commander';
 
-import { sendControlRequest } from '@dev/trackerPlatform/controlClient';
-import { ALARM_TYPES, assertNoneRejected, type AlarmType } from '@dev/trackerPlatform/platformApi';
+import type { AlarmType } from '@/api/generated';
+import { sendControlRequest, type ControlResult } from '@dev/trackerPlatform/controlClient';
+import { ALARM_TYPES, assertNoneRejected } from '@dev/trackerPlatform/platformApi';
 import type { ControlRequest } from '@dev/trackerPlatform/platformServer';
 
 import { exitWithError } from './lib/errors';
-import { PLATFORM_URL_FILE } from './lib/paths';
+import { findPlatformUrl } from './lib/platformUrlFile';
 
-function getPlatformUrl(): string {
-  if (!existsSync(PLATFORM_URL_FILE)) {
+async function sendRequest<Request extends ControlRequest>(
+  request: Request,
+): Promise<ControlResult<Request>> {
+  const platformUrl = await findPlatformUrl();
+  if (!platformUrl) {
     throw new Error('The scripted tracker platform is not running. Start it with `npm run dev`.');
   }
-  return readFileSync(PLATFORM_URL_FILE, 'utf8');
+  return sendControlRequest(platformUrl, request);
 }
 
 async function printTrackers(): Promise<void> {
-  const trackers = await sendControlRequest(getPlatformUrl(), { action: 'listTrackers' });
+  const trackers = await sendRequest({ action: 'listTrackers' });
   for (const { imei, name, behavior, isWithholdingAcknowledgements } of trackers) {
     const suffix = isWithholdingAcknowledgements ? ', withholding acknowledgements' : '';
     console.log(`${imei}  ${name.padEnd(12)}${behavior}${suffix}`);
@@ -25,7 +27,7 @@ async function printTrackers(): Promise<void> {
 }
 
 async function findImei(nameOrImei: string): Promise<string> {
-  const trackers = await sendControlRequest(getPlatformUrl(), { action: 'listTrackers' });
+  const trackers = await sendRequest({ action: 'listTrackers' });
   const tracker = trackers.find(({ imei, name }) =>
     [imei, name.toLowerCase()].includes(nameOrImei.toLowerCase()),
   );
@@ -52,7 +54,7 @@ function addStateCommand(
   buildRequest: (imei: string) => ControlRequest,
 ): void {
   addTrackerCommand(name, description).action(async (tracker: string) => {
-    await sendControlRequest(getPlatformUrl(), buildRequest(await findImei(tracker)));
+    await sendRequest(buildRequest(await findImei(tracker)));
     await printTrackers();
   });
 }
@@ -69,7 +71,7 @@ addTrackerCommand('alarm', "raise an alarm at the tracker's location")
   .addArgument(new Argument('<type>', 'alarm type').choices(ALARM_TYPES))
   .action(async (tracker: string, type: AlarmType) => {
     const imei = await findImei(tracker);
-    const result = await sendControlRequest(getPlatformUrl(), { action: 'raiseAlarm', imei, type });
+    const result = await sendRequest({ action: 'raiseAlarm', imei, type });
     assertNoneRejected(result);
     console.log(result.acceptedCount > 0 ? `Raised ${type}.` : `Dropped ${type} as a duplicate.`);
   });
@@ -109,7 +111,7 @@ addTrackerCommand('expiry', 'set the days of service left')
   .passThroughOptions()
   .action(async (tracker: string, remainingDays: number) => {
     const imei = await findImei(tracker);
-    await sendControlRequest(getPlatformUrl(), { action: 'setRemainingDays', imei, remainingDays });
+    await sendRequest({ action: 'setRemainingDays', imei, remainingDays });
     console.log(`Set the days of service left to ${remainingDays}.`);
   });
 

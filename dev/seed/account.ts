@@ -1,14 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
+import type { AuthResponse, SignUpRequest } from '@/api/generated';
 import { createHttpClient } from '@dev/scripts/lib/httpClient';
 
-export interface SignUpFields {
-  identifier: string;
-  password: string;
-  displayName: string;
-}
-
-export interface Account extends SignUpFields {
+export interface Account extends SignUpRequest {
   token: string;
   /** Calls the API with the account's session token. */
   api: AxiosInstance;
@@ -17,11 +12,11 @@ export interface Account extends SignUpFields {
 /** Creates an account through the public API. `headers` go with each of its requests. */
 export async function signUp(
   apiUrl: string,
-  fields: SignUpFields,
+  fields: SignUpRequest,
   headers: Record<string, string> = {},
 ): Promise<Account> {
   const anonymousApi = createHttpClient(apiUrl, headers);
-  const { token } = (await anonymousApi.post<{ token: string }>('/auth/signup', fields)).data;
+  const { token } = (await anonymousApi.post<AuthResponse>('/auth/signup', fields)).data;
   const api = createHttpClient(apiUrl, { ...headers, Authorization: `Bearer ${token}` });
   return { ...fields, token, api };
 }

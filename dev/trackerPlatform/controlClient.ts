@@ -3,7 +3,7 @@ import { createHttpClient } from '@dev/scripts/lib/httpClient';
 import type { ControlRequest } from './platformServer';
 import type { TrackerFleet } from './trackerFleet';
 
-type ControlResult<Request extends ControlRequest> = Awaited<
+export type ControlResult<Request extends ControlRequest> = Awaited<
   ReturnType<TrackerFleet[Request['action']]>
 >;
 

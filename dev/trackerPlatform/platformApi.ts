@@ -1,12 +1,12 @@
 import type { AxiosInstance } from 'axios';
 import { addDays, format } from 'date-fns';
 
+import type { AlarmType, IngestResult } from '@/api/generated';
 import { createHttpClient } from '@dev/scripts/lib/httpClient';
 
 export const PLATFORM_API_KEY = 'development-only-platform-key-0123456789';
 
-export const ALARM_TYPES = ['vibration', 'wireCut', 'offline', 'lowVoltage'] as const;
-export type AlarmType = (typeof ALARM_TYPES)[number];
+export const ALARM_TYPES: AlarmType[] = ['vibration', 'wireCut', 'offline', 'lowVoltage'];
 
 export interface Coordinates {
   lat: number;
@@ -30,12 +30,6 @@ export interface AlarmRecord extends Partial<Coordinates> {
   imei: string;
   type: AlarmType;
   ts: Date;
-}
-
-export interface IngestResult {
-  acceptedCount: number;
-  duplicateCount: number;
-  rejected: { index: number; code: string }[];
 }
 
 /** The calls that a tracker platform makes to the Sidestand server. */

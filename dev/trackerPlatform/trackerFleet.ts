@@ -1,4 +1,6 @@
-import type { AlarmType, IngestResult, PlatformApi } from './platformApi';
+import type { AlarmType, IngestResult } from '@/api/generated';
+
+import type { PlatformApi } from './platformApi';
 import { ScriptedTracker, type Behavior, type TrackerScript } from './scriptedTracker';
 
 export interface TrackerCommand {

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a fixture to destructure its first parameter. */
 import { expect, test, type ConsoleMessage } from '@playwright/test';
 
 import { getTestEnvironment } from './environment';

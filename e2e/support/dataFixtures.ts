@@ -1,8 +1,10 @@
+/* eslint-disable no-empty-pattern -- Playwright requires a fixture to destructure its first parameter. */
 import { randomBytes, randomInt } from 'node:crypto';
 
 import { test } from '@playwright/test';
 
-import { signUp, type Account, type SignUpFields } from '@dev/seed/account';
+import type { SignUpRequest } from '@/api/generated';
+import { signUp, type Account } from '@dev/seed/account';
 import { DEMO_BIKES, seedDemoAlarms, seedDemoBikes } from '@dev/seed/demoData';
 import { PlatformApi } from '@dev/trackerPlatform/platformApi';
 
@@ -15,7 +17,7 @@ type DemoTrackers = Record<keyof typeof DEMO_BIKES, TestTracker>;
 
 interface DataFixtures {
   platformApi: PlatformApi;
-  createAccount: (fields?: Partial<SignUpFields>) => Promise<Account>;
+  createAccount: (fields?: Partial<SignUpRequest>) => Promise<Account>;
   account: Account;
   provisionTracker: (options?: { remainingDays?: number }) => Promise<TestTracker>;
   bindTracker: (options?: {

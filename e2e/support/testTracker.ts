@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 
+import type { AlarmType } from '@/api/generated';
 import { sendControlRequest } from '@dev/trackerPlatform/controlClient';
 import {
   assertNoneRejected,
   type AlarmRecord,
-  type AlarmType,
   type Coordinates,
   type PlatformApi,
   type PositionRecord,
