@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '@/api/errors';
+import type { Device } from '@/api/generated';
+import { DeviceGoneView } from '@/components/DeviceGoneView';
+import { ErrorView } from '@/components/ErrorView';
+import { Header } from '@/components/Header';
+import { MessageView } from '@/components/MessageView';
+import { ServiceExpiredView } from '@/components/ServiceExpiredView';
+import { useDevice } from '@/hooks/useDevice';
+import { usePositionPolling } from '@/hooks/usePositionPolling';
+import { useRenewService } from '@/hooks/useRenewService';
+import type { ScreenProps } from '@/navigation/types';
+
+import { SCREEN_TITLE } from './FindVehicleMap';
+import { GuidanceView } from './GuidanceView';
+import { LoadingView } from './LoadingView';
+import { useVehicleTarget } from './useVehicleTarget';
+
+function MessagePage({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-1 bg-page">
+      <Header title={SCREEN_TITLE} onBack={navigation.goBack} />
+      {children}
+    </View>
+  );
+}
+
+function DeviceView({ device }: { device: Device }): ReactElement {
+  // Polling continues after expiry, so that a renewal restores the screen.
+  const { snapshot, isReconnecting, isStale, error, refresh } = usePositionPolling(device.imei);
+  const target = useVehicleTarget(device, snapshot, isStale);
+  const renewService = useRenewService();
+
+  if (device.isExpired) {
+    return (
+      <MessagePage>
+        <ServiceExpiredView onRenew={renewService} />
+      </MessagePage>
+    );
+  }
+  if (target) {
+    return <GuidanceView device={device} target={target} isReconnecting={isReconnecting} />;
+  }
+  if (error !== undefined) {
+    return (
+      <MessagePage>
+        <ErrorView
+          title="Couldn’t get your bike’s position"
+          message={getErrorMessage(error)}
+          onRetry={refresh}
+        />
+      </MessagePage>
+    );
+  }
+  if (!snapshot) return <LoadingView />;
+  return (
+    <MessagePage>
+      <MessageView
+        icon="satellite-variant"
+        title="No position yet"
+        message={`${device.nickname} hasn’t reported where it is. The route appears here as soon as its tracker gets a GPS fix.`}
+      />
+    </MessagePage>
+  );
+}
+
+export function FindVehicleScreen({ navigation, route }: ScreenProps<'FindVehicle'>): ReactElement {
+  const device = useDevice(route.params.imei);
+  if (device) return <DeviceView key={device.imei} device={device} />;
+  return (
+    <MessagePage>
+      <DeviceGoneView onBack={navigation.goBack} />
+    </MessagePage>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, Platform, View } from 'react-native';
+
+import { IconTile } from '@/components/IconTile';
+import { Text } from '@/components/Text';
+import { colors } from '@/constants/theme';
+
+import { SummaryRow } from './SummaryRow';
+import type { AccessState } from './useLocationAccess';
+
+/** The reasons for which there is no route. */
+export type NoRouteReason =
+  'asking' | 'denied' | 'blocked' | 'servicesOff' | 'waiting' | 'timedOut';
+
+const LOCATION_OFF_CONTENT = {
+  graphic: <IconTile icon="map-marker-off" tone="warning" size={52} />,
+  title: 'Location is off; enable it in Settings to get a route',
+};
+
+const CONTENT: Record<NoRouteReason, { graphic: ReactElement; title: string; caption?: string }> = {
+  asking: {
+    graphic: <IconTile icon="map-marker-account" tone="info" size={52} />,
+    title: 'Allow location to get a route',
+    caption: 'Your position stays on this phone.',
+  },
+  denied: LOCATION_OFF_CONTENT,
+  blocked: LOCATION_OFF_CONTENT,
+  servicesOff: {
+    ...LOCATION_OFF_CONTENT,
+    caption:
+      Platform.OS === 'ios'
+        ? 'It’s off for the whole phone: Privacy & Security, then Location Services.'
+        : 'It’s switched off for the whole phone.',
+  },
+  waiting: {
+    graphic: (
+      <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-brandTint">
+        <ActivityIndicator aria-hidden color={colors.ink} />
+      </View>
+    ),
+    title: 'Finding your location…',
+    caption: 'The route appears in a moment.',
+  },
+  timedOut: {
+    graphic: <IconTile icon="crosshairs-question" tone="warning" size={52} />,
+    title: 'Can’t find your location',
+    caption: 'Move towards open sky. We’ll keep looking.',
+  },
+};
+
+export function getNoRouteReason(access: AccessState, hasTimedOut: boolean): NoRouteReason {
+  if (access === 'checking') return 'waiting';
+  if (access === 'precise' || access === 'approximate') return hasTimedOut ? 'timedOut' : 'waiting';
+  return access;
+}
+
+export function LocationStatus({ reason }: { reason: NoRouteReason }): ReactElement {
+  const { graphic, title, caption } = CONTENT[reason];
+  return (
+    <SummaryRow graphic={graphic} caption={caption}>
+      <Text role="heading" aria-live="polite" variant="strong">
+        {title}
+      </Text>
+    </SummaryRow>
+  );
+}

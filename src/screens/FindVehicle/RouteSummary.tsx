@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '@/components/Text';
+import { measurePath } from '@/utils/geodesy';
+
+import { DirectionArrow } from './DirectionArrow';
+import { formatCompassDirection, formatRouteDistance, formatWalkingTime } from './formatRoute';
+import { SummaryIcon, SummaryRow } from './SummaryRow';
+import type { Arrival } from './useArrival';
+import type { PhonePosition } from './usePhonePosition';
+import type { VehicleTarget } from './useVehicleTarget';
+
+interface RouteSummaryProps {
+  phone: PhonePosition;
+  target: VehicleTarget;
+  arrival: Arrival | null;
+}
+
+function Distance({ prefix, meters }: { prefix?: string; meters: number }): ReactElement {
+  const { value, unit } = formatRouteDistance(meters);
+  return (
+    <Text variant="heading" maxFontSizeMultiplier={1.4} className="leading-[48px]">
+      {prefix && `${prefix} `}
+      <Text variant="display" maxFontSizeMultiplier={1.4}>
+        {value}
+      </Text>
+      {` ${unit}`}
+    </Text>
+  );
+}
+
+export function RouteSummary({ phone, target, arrival }: RouteSummaryProps): ReactElement {
+  const { distanceMeters, bearingDegrees } = measurePath(phone.coordinate, target.coordinate);
+  const accuracyMeters = phone.accuracyMeters ?? 0;
+  const isWithinAccuracy = distanceMeters <= accuracyMeters;
+  const direction = formatCompassDirection(bearingDegrees);
+
+  if (arrival) {
+    const graphic = arrival.isConfirmed ? (
+      <SummaryIcon icon="check-bold" tone="success" />
+    ) : (
+      <SummaryIcon icon="map-marker-question" tone="warning" />
+    );
+    const hint = `About ${Math.round(distanceMeters)} m to the ${direction.toLowerCase()}`;
+    return (
+      <SummaryRow graphic={graphic} caption={isWithinAccuracy ? undefined : hint}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+          {arrival.message}
+        </Text>
+      </SummaryRow>
+    );
+  }
+
+  // The rider may be on any side of the bike, so only an upper bound of the distance is true.
+  if (isWithinAccuracy) {
+    return (
+      <SummaryRow
+        graphic={<SummaryIcon icon="map-marker-radius" tone="info" />}
+        caption="Your location is too rough to point the way"
+      >
+        <Distance prefix="Within" meters={distanceMeters + accuracyMeters} />
+      </SummaryRow>
+    );
+  }
+
+  const walkingTime = target.status === 'moving' ? null : formatWalkingTime(distanceMeters);
+  return (
+    <SummaryRow
+      graphic={<DirectionArrow bearingDegrees={bearingDegrees} />}
+      caption={[direction, 'straight line', walkingTime].filter(Boolean).join(' · ')}
+    >
+      <Distance prefix={phone.quality === 'fresh' ? undefined : 'About'} meters={distanceMeters} />
+    </SummaryRow>
+  );
+}
