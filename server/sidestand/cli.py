@@ -9,7 +9,7 @@ import osmium
 import psycopg
 import typer
 
-from sidestand.services.address_import import EmptyExtractError, import_addresses
+from sidestand.services.address_import import import_addresses
 from sidestand.services.osm_extract import count_features, read_features
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -42,8 +42,8 @@ def import_address_file(
         exit_with_error("The address tables are missing. Run `alembic upgrade head` first.")
     except psycopg.Error as error:
         exit_with_error(f"Database error; nothing was imported: {error}")
-    # osmium reports an unknown format and corrupt content as RuntimeError.
-    except (RuntimeError, osmium.InvalidLocationError, EmptyExtractError) as error:
+    # osmium reports an unknown format and corrupt content as one of these.
+    except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
         exit_with_error(f"Cannot import {file}: {error}")
     summary = ", ".join(f"{kind}s: {count:,}" for kind, count in sorted(object_counts.items()))
     typer.echo(f"Imported {summary}. Data © OpenStreetMap contributors, ODbL 1.0.")

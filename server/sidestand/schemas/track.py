@@ -1,9 +1,14 @@
 from datetime import datetime
 
+from pydantic import with_config
+from typing_extensions import TypedDict
+
 from sidestand.schemas.base import ApiModel
 
 
-class TrackPoint(ApiModel):
+# Thousands of dicts are validated several times faster than thousands of models.
+@with_config(ApiModel.model_config)
+class TrackPoint(TypedDict):
     ts: datetime
     lat: float
     lng: float

@@ -29,10 +29,6 @@ INSERT_IMPORTED_POINTS = """
 """
 
 
-class EmptyExtractError(ValueError):
-    """The extract has nothing to import."""
-
-
 def import_addresses(
     connection: psycopg.Connection[TupleRow], rows: Iterable[AddressRow], *, replace_all: bool
 ) -> dict[str, int]:
@@ -51,7 +47,7 @@ def import_addresses(
         cursor.execute("SELECT kind, count(DISTINCT osm_id) FROM imported_points GROUP BY kind")
         object_counts: dict[str, int] = dict(cursor.fetchall())
         if not object_counts:
-            raise EmptyExtractError("the file has no house numbers, named streets or settlements")
+            raise ValueError("the file has no house numbers, named streets or settlements")
         cursor.execute("ANALYZE imported_points")
         cursor.execute("DELETE FROM address_points" if replace_all else DELETE_SUPERSEDED_POINTS)
         cursor.execute(INSERT_IMPORTED_POINTS)

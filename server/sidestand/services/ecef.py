@@ -20,7 +20,8 @@ def convert_to_ecef(lat: ArrayLike, lng: ArrayLike) -> NDArray[np.float64]:
     x = axis_distance * np.cos(lng_radians)
     y = axis_distance * np.sin(lng_radians)
     z = normal_radius * (1 - ECCENTRICITY_SQUARED) * sin_lat
-    return np.stack([x, y, z], axis=-1)
+    # Column-major order makes the per-axis arithmetic of callers several times faster.
+    return np.array([x, y, z]).T
 
 
 def format_cube(point: NDArray[np.float64]) -> str:

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from sidestand.schemas.track import Track, TrackPoint, TrackSegment
+from sidestand.schemas.track import Track, TrackSegment
 from sidestand.services.tracks.drift import thin_slow_fixes
 from sidestand.services.tracks.fixes import Fixes, Floats
 from sidestand.services.tracks.outliers import remove_outliers
@@ -37,11 +37,12 @@ def build_segment(cleaned: Fixes, simplified: Fixes) -> TrackSegment:
             simplified.speed_kmh.round(1),
         ]
     )
+    points = [
+        {"ts": ts, "lat": lat, "lng": lng, "speedKmh": speed_kmh}
+        for ts, lat, lng, speed_kmh in zip(*rows.T.tolist(), strict=True)
+    ]
     return TrackSegment(
-        points=[
-            TrackPoint(ts=ts, lat=lat, lng=lng, speed_kmh=speed_kmh)
-            for ts, lat, lng, speed_kmh in rows.tolist()
-        ],
+        points=points,
         distance_meters=round(cleaned.odometer_meters[-1]),
         duration_seconds=round(cleaned.epoch_seconds[-1] - cleaned.epoch_seconds[0]),
         top_speed_kmh=round(float(cleaned.speed_kmh.max()), 1),

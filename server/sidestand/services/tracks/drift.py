@@ -1,6 +1,8 @@
 """Removes the distance that a receiver adds while the vehicle is at rest or slow."""
 
+from collections.abc import Iterator
 from dataclasses import replace
+from itertools import zip_longest
 from typing import NamedTuple
 
 import numpy as np
@@ -10,16 +12,17 @@ from sidestand.services.tracks.fixes import (
     Fixes,
     Floats,
     Mask,
+    compute_median,
     compute_norms,
     compute_prefix_sums,
 )
 from sidestand.services.tracks.motion import (
     DRIFT_DIAMETER_METERS,
     DRIFT_RADIUS_METERS,
-    compute_trend,
     find_rolling_steps,
 )
 from sidestand.services.tracks.stops import find_stops
+from sidestand.services.tracks.trend import compute_trend
 
 MIN_NOISE_RADIUS_METERS = 5
 # Of two-dimensional Gaussian noise, 94% lies within twice the median distance.
@@ -46,20 +49,21 @@ def collapse_stops(fixes: Fixes) -> Fixes:
     is_rolling = find_rolling_steps(fixes)
     is_rolling_fix = np.append(is_rolling, False) | np.append(False, is_rolling)
     cores = find_stops(fixes, is_rolling)
+    arrivals, departures, anchors = (
+        np.array(list(extend_stops(fixes, is_rolling_fix, cores)), dtype=np.intp).reshape(-1, 3).T
+    )
+
+    depth_changes = np.zeros(len(fixes) + 1)
+    depth_changes[arrivals] += 1
+    depth_changes[departures + 1] -= 1
+    is_in_stop = np.cumsum(depth_changes[:-1]) > 0
+    is_kept = ~is_in_stop
+    is_kept[arrivals[arrivals > 0]] = True
+    is_kept[departures[departures < len(fixes) - 1]] = True
+
     position_sources = np.arange(len(fixes))
-    speed_kmh = fixes.speed_kmh.copy()
-    is_kept = np.ones(len(fixes), dtype=bool)
-    lower_bound = 0
-    for core, upper_bound in zip(
-        cores, [*(c.start + 1 for c in cores), len(fixes)][1:], strict=True
-    ):
-        stop = extend_stop(fixes, is_rolling_fix, core, slice(lower_bound, upper_bound))
-        ends = [stop.arrival, stop.departure]
-        position_sources[ends] = stop.anchor
-        speed_kmh[ends] = np.where(is_rolling_fix[ends], speed_kmh[ends], speed_kmh[ends] * 0)
-        is_kept[stop.arrival : stop.departure + 1] = False
-        is_kept[ends] = [stop.arrival > 0, stop.departure < len(fixes) - 1]
-        lower_bound = stop.departure + 1
+    position_sources[arrivals] = position_sources[departures] = anchors
+    speed_kmh = np.where(is_in_stop & ~is_rolling_fix, 0, fixes.speed_kmh)
     return replace(
         fixes[position_sources[is_kept]],
         epoch_seconds=fixes.epoch_seconds[is_kept],
@@ -67,14 +71,25 @@ def collapse_stops(fixes: Fixes) -> Fixes:
     )
 
 
+def extend_stops(fixes: Fixes, is_rolling_fix: Mask, cores: list[slice]) -> Iterator[Stop]:
+    """Extend each core in turn, never into the previous stop or the next core."""
+    lower_bound = 0
+    for core, next_core in zip_longest(cores, cores[1:]):
+        upper_bound = max(next_core.start, core.stop) if next_core else len(fixes)
+        stop = extend_stop(fixes, is_rolling_fix, core, slice(lower_bound, upper_bound))
+        lower_bound = stop.departure + 1
+        yield stop
+
+
 def extend_stop(fixes: Fixes, is_rolling_fix: Mask, core: slice, bounds: slice) -> Stop:
     """Extend the `core` of a stop, within `bounds`, to the fixes where travel ends and resumes."""
     core = slice(max(core.start, bounds.start), core.stop)
-    distances = compute_norms(fixes.ecef[bounds] - np.median(fixes.ecef[core], axis=0))
+    distances = compute_norms(fixes.ecef[bounds] - compute_median(fixes.ecef[core]))
     first, last = core.start - bounds.start, core.stop - 1 - bounds.start
     core_distances = distances[first : last + 1]
     noise_radius = max(
-        NOISE_RADIUS_PER_MEDIAN_DISTANCE * float(np.median(core_distances)), MIN_NOISE_RADIUS_METERS
+        NOISE_RADIUS_PER_MEDIAN_DISTANCE * float(compute_median(core_distances)),
+        MIN_NOISE_RADIUS_METERS,
     )
     is_rolling = is_rolling_fix[bounds]
     arrival = first - count_edge_fixes(distances[first::-1], is_rolling[first::-1], noise_radius)
@@ -103,13 +118,16 @@ def count_edge_fixes(distances: Floats, is_rolling: Mask, noise_radius: float) -
 
 def thin_slow_fixes(fixes: Fixes) -> Fixes:
     """Keep slow fixes only every few metres of progress, since shorter steps are mostly noise."""
-    if len(fixes) <= 2:
+    is_candidate = (fixes.step_seconds <= 2 * SLOW_WINDOW_SECONDS) & (
+        np.minimum(fixes.speed_kmh[:-1], fixes.speed_kmh[1:]) < MAX_SLOW_KMH
+    )
+    if not is_candidate.any():
         return fixes
-    trend_kmh = compute_trend(fixes, SLOW_WINDOW_SECONDS).speed_kmh
+    trend_kmh = np.full(len(is_candidate), float(MAX_SLOW_KMH))
+    trend = compute_trend(fixes, np.flatnonzero(is_candidate), SLOW_WINDOW_SECONDS)
+    trend_kmh[is_candidate] = trend.speed_kmh
     is_slow = trend_kmh < MAX_SLOW_KMH
     progress = compute_prefix_sums(trend_kmh / KMH_PER_METER_PER_SECOND * fixes.step_seconds)
     has_progressed = np.diff(progress // SLOW_FIX_SPACING_METERS) > 0
-    is_long = fixes.step_seconds > 2 * SLOW_WINDOW_SECONDS
-    is_thinned = is_slow & ~is_long
-    is_dropped = is_thinned[:-1] & is_thinned[1:] & ~has_progressed[:-1]
+    is_dropped = is_slow[:-1] & is_slow[1:] & ~has_progressed[:-1]
     return fixes[~np.pad(is_dropped, 1)]

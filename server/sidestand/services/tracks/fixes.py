@@ -42,13 +42,11 @@ class Fixes:
         return len(self.epoch_seconds)
 
     def __getitem__(self, key: slice | Indices | Mask) -> Self:
-        return type(self)(
-            self.epoch_seconds[key],
-            self.lat[key],
-            self.lng[key],
-            self.speed_kmh[key],
-            self.ecef[key],
-        )
+        columns = (self.epoch_seconds, self.lat, self.lng, self.speed_kmh)
+        epoch_seconds, lat, lng, speed_kmh = (column[key] for column in columns)
+        # Indexing each axis separately is faster, and keeps the column-major order.
+        ecef = np.array([axis[key] for axis in self.ecef.T]).T
+        return type(self)(epoch_seconds, lat, lng, speed_kmh, ecef)
 
     @cached_property
     def step_seconds(self) -> Floats:
@@ -70,6 +68,12 @@ class Fixes:
 def compute_norms(vectors: Floats) -> Floats:
     norms: Floats = np.sqrt(np.einsum("ij,ij->i", vectors, vectors))
     return norms
+
+
+def compute_median(values: Floats) -> Floats:
+    """Return the upper median along the first axis; `np.median` is slow on small arrays."""
+    median: Floats = np.sort(values, axis=0)[len(values) // 2]
+    return median
 
 
 def compute_prefix_sums(values: Floats | Mask) -> Floats:

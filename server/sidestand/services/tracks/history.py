@@ -1,6 +1,7 @@
 """Reads a device's positions in bulk and returns their track."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from datetime import datetime, timedelta
 
 import numpy as np
@@ -15,11 +16,15 @@ from sidestand.services.tracks.fixes import Floats
 
 MAX_RANGE = timedelta(days=7)
 
+# A build blocks for tens of milliseconds and allocates tens of megabytes, so few run at once.
+BUILD_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="track")
+
 # One value of packed big-endian rows, so that Python creates no object per position.
+# `point_send` packs two float8 values per call.
 READ_PACKED_POSITIONS = text("""
     SELECT string_agg(
-        float8send(date_part('epoch', ts)) || float8send(lat) || float8send(lng)
-            || float8send(COALESCE(speed_kmh, 'NaN')),
+        point_send(point(date_part('epoch', ts), lat))
+            || point_send(point(lng, COALESCE(speed_kmh, 'NaN'))),
         ''
     )
     FROM positions
@@ -28,10 +33,11 @@ READ_PACKED_POSITIONS = text("""
 
 
 async def get_track(session: AsyncSession, device_id: int, start: datetime, end: datetime) -> Track:
-    """Return the track from `start` to `end`, both inclusive."""
+    """Return the track from `start` to `end`, both inclusive. Closes `session` after reading."""
     check_range(start, end)
     rows = await read_positions(session, device_id, start, end)
-    return await asyncio.to_thread(build_track, rows)
+    await session.close()
+    return await asyncio.get_running_loop().run_in_executor(BUILD_EXECUTOR, build_track, rows)
 
 
 def check_range(start: datetime, end: datetime) -> None:

@@ -1,17 +1,14 @@
-"""Classifies each step as riding, rolling, stationary, or none of these."""
+"""Classifies each step as riding, rolling, or neither."""
 
 from typing import NamedTuple
 
 import numpy as np
 
 from sidestand.services.tracks.fixes import (
-    KMH_PER_METER_PER_SECOND,
     Fixes,
     Floats,
     Mask,
     compute_norms,
-    compute_prefix_sums,
-    estimate_diameter,
     find_runs,
     mark_runs,
 )
@@ -27,6 +24,8 @@ class RunLength(NamedTuple):
 DRIFT_RADIUS_METERS = 110
 DRIFT_DIAMETER_METERS = 2 * DRIFT_RADIUS_METERS
 MIN_RIDING_KMH = 18
+# Some trackers repeat their last speed at rest, so the positions must confirm part of it.
+MIN_DISPLACEMENT_RATIO = 0.1
 MIN_RIDING_RUN = RunLength(step_count=1, seconds=0, meters=50)
 
 MIN_ROLLING_KMH = 5
@@ -35,26 +34,12 @@ MIN_INFERRED_ROLLING_RUN = RunLength(step_count=10, seconds=20, meters=60)
 # The chord of two steps over their length; 0.8 allows a turn of about 75 degrees.
 MIN_STRAIGHTNESS = 0.8
 
-MAX_PAUSE_SECONDS = 15 * 60
-MIN_PAUSE_DRIFT_METERS = 10
-
-STATIONARY_WINDOW_SECONDS = 60
-MAX_STATIONARY_KMH = 1.5
-
-
-class Trend(NamedTuple):
-    """For each step, the mean positions of a window before it and a window after it, compared."""
-
-    center: Floats
-    shift_meters: Floats
-    speed_kmh: Floats
-    spread_meters: Floats
-
 
 def find_riding_steps(fixes: Fixes) -> Mask:
     """Mark the steps in which the reported speed and the positions both exceed any drift."""
     reported_kmh = np.minimum(fixes.speed_kmh[:-1], fixes.speed_kmh[1:])
-    is_riding = (reported_kmh >= MIN_RIDING_KMH) & (fixes.step_kmh >= reported_kmh / 3)
+    is_displaced = fixes.step_kmh >= reported_kmh * MIN_DISPLACEMENT_RATIO
+    is_riding = (reported_kmh >= MIN_RIDING_KMH) & is_displaced
     return keep_long_runs(fixes, is_riding, MIN_RIDING_RUN)
 
 
@@ -63,22 +48,32 @@ def find_rolling_steps(fixes: Fixes) -> Mask:
 
     Without a reported speed, motion shows as steps that continue in a similar direction.
     """
-    # One slow fix between two riding fixes is a tight turn, and does not end the run.
-    neighbor_kmh = np.pad(np.minimum(fixes.speed_kmh[:-2], fixes.speed_kmh[2:]), 1)
-    speed_kmh = np.where(neighbor_kmh >= MIN_RIDING_KMH, neighbor_kmh, fixes.speed_kmh)
+    speed_kmh = fill_dips(fixes.speed_kmh, MIN_RIDING_KMH)
     reported_kmh = np.minimum(speed_kmh[:-1], speed_kmh[1:])
-    chord_meters = compute_norms(fixes.ecef[2:] - fixes.ecef[:-2])
-    is_straight = chord_meters >= MIN_STRAIGHTNESS * (
-        fixes.step_meters[1:] + fixes.step_meters[:-1]
+    is_reported = (reported_kmh >= MIN_ROLLING_KMH) & (
+        fill_dips(fixes.step_kmh, MIN_ROLLING_KMH) >= MIN_ROLLING_KMH
     )
-    is_displaced = fixes.step_kmh >= MIN_ROLLING_KMH
-    is_reported = is_displaced & (reported_kmh >= MIN_ROLLING_KMH)
-    is_inferred = is_displaced & np.isnan(reported_kmh) & np.append(is_straight, True)
+    is_inferred = (
+        np.isnan(reported_kmh) & (fixes.step_kmh >= MIN_ROLLING_KMH) & find_straight_steps(fixes)
+    )
     return (
         find_riding_steps(fixes)
         | keep_long_runs(fixes, is_reported, MIN_REPORTED_ROLLING_RUN)
         | keep_long_runs(fixes, is_inferred, MIN_INFERRED_ROLLING_RUN)
     )
+
+
+def fill_dips(speed_kmh: Floats, min_neighbor_kmh: float) -> Floats:
+    """Bridge one low value between two fast ones: a tight turn, or a repeated position."""
+    padded_kmh = np.concatenate([[0], speed_kmh, [0]])
+    neighbor_kmh = np.minimum(padded_kmh[:-2], padded_kmh[2:])
+    return np.where(neighbor_kmh >= min_neighbor_kmh, neighbor_kmh, speed_kmh)
+
+
+def find_straight_steps(fixes: Fixes) -> Mask:
+    chord_meters = compute_norms(fixes.ecef[2:] - fixes.ecef[:-2])
+    path_meters = fixes.step_meters[1:] + fixes.step_meters[:-1]
+    return np.append(chord_meters >= MIN_STRAIGHTNESS * path_meters, True)
 
 
 def keep_long_runs(fixes: Fixes, is_marked: Mask, minimum: RunLength) -> Mask:
@@ -89,60 +84,3 @@ def keep_long_runs(fixes: Fixes, is_marked: Mask, minimum: RunLength) -> Mask:
         & (fixes.odometer_meters[stops] - fixes.odometer_meters[starts] >= minimum.meters)
     )
     return mark_runs(is_marked, is_long)
-
-
-def find_pause_steps(fixes: Fixes, is_rolling: Mask) -> Mask:
-    """Mark the short breaks in rolling whose path is mostly drift.
-
-    These can be too short for the windows of `find_stationary_steps`.
-    """
-    starts, stops = find_runs(~is_rolling)
-    path_meters = fixes.odometer_meters[stops] - fixes.odometer_meters[starts]
-    chord_meters = compute_norms(fixes.ecef[stops] - fixes.ecef[starts])
-    is_pause = (path_meters > 2 * chord_meters + MIN_PAUSE_DRIFT_METERS) & (
-        fixes.epoch_seconds[stops] - fixes.epoch_seconds[starts] <= MAX_PAUSE_SECONDS
-    )
-    for index in np.flatnonzero(is_pause):
-        span = slice(starts[index], stops[index] + 1)
-        is_pause[index] = (
-            estimate_diameter(fixes.ecef[span]) <= DRIFT_DIAMETER_METERS
-            and np.median(fixes.speed_kmh[span]) < MIN_ROLLING_KMH
-        )
-    return mark_runs(~is_rolling, is_pause)
-
-
-def find_stationary_steps(trend: Trend) -> Mask:
-    """Mark the steps whose fixes stay together and whose mean moves slowly or within the noise.
-
-    Uniform motion at any speed shifts the mean by 1.7 times the spread; noise by much less.
-    """
-    has_no_trend = (trend.speed_kmh < MAX_STATIONARY_KMH) | (
-        trend.shift_meters < trend.spread_meters
-    )
-    return has_no_trend & (trend.spread_meters <= DRIFT_RADIUS_METERS)
-
-
-def compute_trend(fixes: Fixes, window_seconds: float) -> Trend:
-    """Average the fixes within `window_seconds` before and after each step, at least one each."""
-    seconds = fixes.epoch_seconds - fixes.epoch_seconds[0]
-    starts = np.searchsorted(seconds, seconds[:-1] - window_seconds)
-    stops = np.searchsorted(seconds, seconds[1:] + window_seconds, side="right")
-    middles = np.arange(1, len(fixes))
-
-    # Offsets from the first fix keep the sums of squares within float64's precision.
-    offsets = fixes.ecef - fixes.ecef[0]
-    sums = compute_prefix_sums(np.column_stack([offsets, seconds, compute_norms(offsets) ** 2]))
-    start_sums, middle_sums, stop_sums = sums.take(starts, 0), sums[1:-1], sums.take(stops, 0)
-    mean_before = (middle_sums - start_sums) / (middles - starts)[:, np.newaxis]
-    mean_after = (stop_sums - middle_sums) / (stops - middles)[:, np.newaxis]
-    mean = (stop_sums - start_sums) / (stops - starts)[:, np.newaxis]
-
-    shift = mean_after - mean_before
-    shift_meters = compute_norms(shift[:, :3])
-    variance = mean[:, 4] - compute_norms(mean[:, :3]) ** 2
-    return Trend(
-        center=mean[:, :3] + fixes.ecef[0],
-        shift_meters=shift_meters,
-        speed_kmh=shift_meters / shift[:, 3] * KMH_PER_METER_PER_SECOND,
-        spread_meters=np.sqrt(variance.clip(min=0)),
-    )

@@ -7,6 +7,7 @@ from sidestand.services.tracks.fixes import Fixes, Floats, Indices, compute_pref
 
 MAX_POINT_COUNT = 5_000
 MIN_TOLERANCE_METERS = 1.0
+INITIAL_TOLERANCE_PER_METER = 5e-6
 MIN_TOLERANCE_GROWTH = 1.3
 METERS_PER_DEGREE = 111_195
 # Sets how far a timing error of one second counts, compared with an error in position.
@@ -35,7 +36,9 @@ def simplify_segments(segments: list[Fixes]) -> list[Fixes]:
         np.concatenate([project(segment) for segment in segments])
         for project in (project_path, project_timing)
     ]
-    indices = select_points(planes, line_ids)
+    total_meters = sum(segment.odometer_meters[-1] for segment in segments)
+    tolerance = max(total_meters * INITIAL_TOLERANCE_PER_METER, MIN_TOLERANCE_METERS)
+    indices = select_points(planes, line_ids, tolerance)
     return [
         segment[segment_indices - start]
         for segment, start, segment_indices in zip(
@@ -51,7 +54,7 @@ def project_path(segment: Fixes) -> Floats:
     """Return east and north coordinates in metres that are continuous across the antimeridian."""
     lng_steps = (np.diff(segment.lng) + 180) % 360 - 180
     east_degrees = compute_prefix_sums(lng_steps * np.cos(np.radians(segment.lat[1:])))
-    return np.column_stack([east_degrees, segment.lat]) * METERS_PER_DEGREE
+    return np.column_stack([east_degrees * METERS_PER_DEGREE, segment.lat * METERS_PER_DEGREE])
 
 
 def project_timing(segment: Fixes) -> Floats:
@@ -60,14 +63,15 @@ def project_timing(segment: Fixes) -> Floats:
     )
 
 
-def select_points(planes: list[Floats], line_ids: Indices) -> Indices:
+def select_points(planes: list[Floats], line_ids: Indices, tolerance: float) -> Indices:
     """Raise the tolerance until the points that any of the `planes` needs are few enough."""
     indices = np.arange(len(line_ids))
-    tolerance = MIN_TOLERANCE_METERS * max(len(indices) / MAX_POINT_COUNT, 1) ** 0.5
     while True:
         is_kept = np.zeros(len(indices), dtype=bool)
         for plane in planes:
-            is_kept[simplify_lines(plane[indices], line_ids[indices], tolerance)] = True
+            is_kept[simplify_lines(plane.take(indices, axis=0), line_ids[indices], tolerance)] = (
+                True
+            )
         indices = indices[is_kept]
         if len(indices) <= MAX_POINT_COUNT:
             return indices
@@ -80,7 +84,8 @@ def simplify_lines(points: Floats, line_ids: Indices, tolerance: float) -> Indic
     # A repeated first point makes a line of one point valid. Shapely carries z through unchanged.
     indices = np.repeat(np.arange(len(points)), is_line_start + 1)
     lines = shapely.linestrings(
-        np.column_stack([points[indices], indices]), indices=np.cumsum(is_line_start)[indices] - 1
+        np.column_stack([points.take(indices, axis=0), indices]),
+        indices=np.cumsum(is_line_start)[indices] - 1,
     )
     simplified_lines = shapely.simplify(lines, tolerance, preserve_topology=False)
     kept_indices = shapely.get_coordinates(simplified_lines, include_z=True)[:, 2].astype(np.intp)

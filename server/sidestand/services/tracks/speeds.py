@@ -48,5 +48,5 @@ def derive_speeds(segment: Fixes) -> Floats:
         seconds[1:] - seconds[earlier]
     )
     after = compute_norms(segment.ecef[later] - segment.ecef[:-1]) / (seconds[later] - seconds[:-1])
-    speeds = np.minimum(np.append(np.inf, before), np.append(after, np.inf))
-    return (speeds * KMH_PER_METER_PER_SECOND).clip(max=MAX_SPEED_KMH)
+    speeds: Floats = np.minimum(np.append(np.inf, before), np.append(after, np.inf))
+    return np.minimum(speeds * KMH_PER_METER_PER_SECOND, MAX_SPEED_KMH)

@@ -1,9 +1,8 @@
 """Finds the periods in which the vehicle stays in one position."""
 
-from collections.abc import Iterator
-
 import numpy as np
 
+from sidestand.services.tracks.change_points import split_by_position
 from sidestand.services.tracks.fixes import (
     Fixes,
     Floats,
@@ -11,17 +10,22 @@ from sidestand.services.tracks.fixes import (
     Mask,
     compute_norms,
     compute_prefix_sums,
-    estimate_diameter,
+    find_runs,
+    mark_runs,
+    split_at_steps,
 )
 from sidestand.services.tracks.motion import (
     DRIFT_DIAMETER_METERS,
+    DRIFT_RADIUS_METERS,
     MIN_RIDING_KMH,
-    STATIONARY_WINDOW_SECONDS,
-    compute_trend,
-    find_pause_steps,
-    find_stationary_steps,
+    MIN_ROLLING_KMH,
 )
+from sidestand.services.tracks.trend import Trend, compute_trend
 
+STATIONARY_WINDOW_SECONDS = 60
+MAX_STATIONARY_KMH = 1.5
+MAX_PAUSE_SECONDS = 15 * 60
+MIN_PAUSE_DRIFT_METERS = 10
 MIN_EXCURSION_METERS = 300
 MIN_EXCURSION_FIX_COUNT = 3
 # A U-turn also looks stationary, but only briefly.
@@ -30,58 +34,75 @@ MIN_STOP_SECONDS = 60
 
 def find_stops(fixes: Fixes, is_rolling: Mask) -> list[slice]:
     """Return the fixes that are certainly within each stop, without its arrival and departure."""
-    trend = compute_trend(fixes, STATIONARY_WINDOW_SECONDS)
-    is_stationary = find_stationary_steps(trend) | find_pause_steps(fixes, is_rolling)
-    stationary_steps = np.flatnonzero(is_stationary & ~is_rolling)
-    if len(stationary_steps) == 0:
+    steps, centers = find_stationary_steps(fixes, is_rolling)
+    if len(steps) == 0:
         return []
-    trip_boundaries = find_trip_boundaries(fixes, is_rolling, stationary_steps, trend.center)
+    start_seconds, end_seconds = fixes.epoch_seconds[steps], fixes.epoch_seconds[steps + 1]
+
+    def is_long(span: slice) -> bool:
+        return bool(end_seconds[span.stop - 1] - start_seconds[span.start] >= MIN_STOP_SECONDS)
+
+    groups = split_at_steps(find_trips_between(fixes, is_rolling, steps, centers))
     return [
-        slice(steps[0], steps[-1] + 2)
-        for group in np.split(stationary_steps, trip_boundaries)
-        for steps in split_by_position(group, trend.center)
-        if fixes.epoch_seconds[steps[-1] + 1] - fixes.epoch_seconds[steps[0]] >= MIN_STOP_SECONDS
+        slice(steps[span.start], steps[span.stop - 1] + 2)
+        for group in filter(is_long, groups)
+        for span in filter(is_long, split_by_position(centers, group))
     ]
 
 
-def find_trip_boundaries(
-    fixes: Fixes, is_rolling: Mask, stationary_steps: Indices, centers: Floats
-) -> Indices:
-    """Return the indices into `stationary_steps` that follow rolling or a real excursion.
+def find_stationary_steps(fixes: Fixes, is_rolling: Mask) -> tuple[Indices, Floats]:
+    """Return the steps in which the vehicle is at rest, and an estimate of its position in each."""
+    candidates = np.flatnonzero(~is_rolling)
+    trend = compute_trend(fixes, candidates, STATIONARY_WINDOW_SECONDS)
+    is_level = has_no_trend(trend)
+    is_stationary = is_level | find_pause_steps(fixes, is_rolling)[candidates]
+    # The window around a step of a short pause includes riding, so its mean is no estimate.
+    centers = np.where(is_level[:, np.newaxis], trend.center, fixes.ecef[candidates])
+    return candidates[is_stationary], centers[is_stationary]
+
+
+def has_no_trend(trend: Trend) -> Mask:
+    """Mark the steps whose fixes stay together and whose mean moves slowly or within the noise.
+
+    Uniform motion at any speed shifts the mean by 1.7 times the spread; noise by much less.
+    """
+    is_slow = trend.speed_kmh < MAX_STATIONARY_KMH
+    is_noise = trend.shift_meters < trend.spread_meters
+    return (is_slow | is_noise) & (trend.spread_meters <= DRIFT_RADIUS_METERS)
+
+
+def find_pause_steps(fixes: Fixes, is_rolling: Mask) -> Mask:
+    """Mark the breaks in rolling that are mostly drift, even if too short to show in the trend."""
+    starts, stops = find_runs(~is_rolling)
+    run_starts = np.repeat(starts, stops - starts)
+    is_distant = np.zeros_like(is_rolling)
+    is_distant[~is_rolling] = (
+        compute_norms(fixes.ecef[1:][~is_rolling] - fixes.ecef[run_starts]) > DRIFT_DIAMETER_METERS
+    )
+    distant_counts = compute_prefix_sums(is_distant)
+    slow_counts = compute_prefix_sums(fixes.speed_kmh < MIN_ROLLING_KMH)
+    path_meters = fixes.odometer_meters[stops] - fixes.odometer_meters[starts]
+    chord_meters = compute_norms(fixes.ecef[stops] - fixes.ecef[starts])
+    is_pause = (
+        (path_meters > 2 * chord_meters + MIN_PAUSE_DRIFT_METERS)
+        & (fixes.epoch_seconds[stops] - fixes.epoch_seconds[starts] <= MAX_PAUSE_SECONDS)
+        & (distant_counts[stops] == distant_counts[starts])
+        & (slow_counts[stops] - slow_counts[starts] >= (stops - starts) / 2)
+    )
+    return mark_runs(~is_rolling, is_pause)
+
+
+def find_trips_between(fixes: Fixes, is_rolling: Mask, steps: Indices, centers: Floats) -> Mask:
+    """Mark each pair of consecutive stationary `steps` with rolling or an excursion in between.
 
     One or two distant fixes that report no speed are a multipath error, not an excursion.
     """
-    latest_stationary_step = np.zeros(len(fixes), dtype=np.intp)
-    latest_stationary_step[stationary_steps] = stationary_steps
-    latest_centers = centers.take(np.maximum.accumulate(latest_stationary_step), axis=0)
-    is_distant = compute_norms(fixes.ecef - latest_centers) > MIN_EXCURSION_METERS
-
-    def count_between_stationary_steps(mask: Mask) -> Floats:
-        return np.diff(compute_prefix_sums(mask)[stationary_steps])
-
-    follows_trip = (
-        (count_between_stationary_steps(is_rolling) > 0)
-        | (count_between_stationary_steps(is_distant) >= MIN_EXCURSION_FIX_COUNT)
-        | (count_between_stationary_steps(is_distant & (fixes.speed_kmh >= MIN_RIDING_KMH)) > 0)
+    span = slice(steps[0], steps[-1])
+    latest_centers = np.repeat(centers[:-1], np.diff(steps), axis=0)
+    is_distant = compute_norms(fixes.ecef[span] - latest_centers) > MIN_EXCURSION_METERS
+    is_travel = is_rolling[span] | (is_distant & (fixes.speed_kmh[span] >= MIN_RIDING_KMH))
+    travel_counts, distant_counts = (
+        np.diff(compute_prefix_sums(mask)[steps - steps[0]]) for mask in (is_travel, is_distant)
     )
-    return np.flatnonzero(follows_trip) + 1
-
-
-def split_by_position(steps: Indices, centers: Floats) -> Iterator[Indices]:
-    """Split `steps` at change points until drift explains each part (binary segmentation)."""
-    pending = [steps]
-    while pending:
-        part = pending.pop()
-        points = centers.take(part, axis=0)
-        if estimate_diameter(points) <= DRIFT_DIAMETER_METERS:
-            yield part
-        else:
-            index = find_change_point(points)
-            pending += [part[index:], part[:index]]
-
-
-def find_change_point(points: Floats) -> int:
-    """Return the index that splits `points` into two parts with the least total variance."""
-    deviations = compute_norms(np.cumsum(points - points.mean(axis=0), axis=0)[:-1])
-    left_counts = np.arange(1, len(points))
-    return int(np.argmax(deviations**2 / (left_counts * (len(points) - left_counts)))) + 1
+    has_trip: Mask = (travel_counts > 0) | (distant_counts >= MIN_EXCURSION_FIX_COUNT)
+    return has_trip
