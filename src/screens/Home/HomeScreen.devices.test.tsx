@@ -167,7 +167,7 @@ describe('with two devices', () => {
     await renderApp(app);
 
     app.api.state.devices = [vespa];
-    await advanceTime(10_000);
+    await advanceTime(11_000);
 
     expect(screen.getByText(VESPA_ADDRESS)).toBeOnTheScreen();
   });

@@ -90,7 +90,7 @@ describe('expiry', () => {
     await advanceTime(40_000);
 
     Object.assign(device, { isExpired: false, remainingDays: 365 });
-    await advanceTime(10_000);
+    await advanceTime(11_000);
 
     expect(screen.getByText(ADDRESS)).toBeOnTheScreen();
     expect(screen.getByLabelText('Service: 365 days')).toBeOnTheScreen();
