@@ -11,7 +11,7 @@ class Cube(UserDefinedType[str]):
 
     cache_ok = True
 
-    def get_col_spec(self) -> str:
+    def get_col_spec(self, **options: object) -> str:
         return "cube"
 
 

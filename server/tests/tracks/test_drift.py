@@ -75,3 +75,20 @@ def test_parked_time_before_and_after_a_ride_is_not_duration():
     rows = Recording().park(20, drift_meters=20).move(2_000).park(20, drift_meters=20).rows
 
     assert build_track(rows).duration_seconds == 180
+
+
+def test_silence_of_a_sleeping_tracker_before_a_ride_is_not_duration():
+    recording = Recording(interval_seconds=600).park(60).skip(minutes=8, north_meters=80)
+    recording.interval_seconds = 10
+
+    track = build_track(recording.move(2_000).rows)
+
+    assert (track.distance_meters, track.duration_seconds) == (2_080, 180)
+
+
+def test_smooth_drift_between_two_rides_adds_no_distance():
+    recording = Recording().move(2_000)
+    angles = np.arange(1_000) / 10
+    recording.add_leg(80 * np.column_stack([np.cos(angles), np.sin(angles)]), speed_kmh=0)
+
+    assert build_track(recording.move(2_000).rows).distance_meters == 4_000

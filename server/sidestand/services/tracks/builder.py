@@ -3,12 +3,12 @@
 import numpy as np
 
 from sidestand.schemas.track import Track, TrackSegment
-from sidestand.services.tracks.drift import thin_slow_fixes
 from sidestand.services.tracks.fixes import Fixes, Floats
 from sidestand.services.tracks.outliers import remove_outliers
 from sidestand.services.tracks.segments import find_segments
 from sidestand.services.tracks.simplification import simplify_segments
 from sidestand.services.tracks.speeds import fill_speeds
+from sidestand.services.tracks.thinning import thin_slow_fixes
 
 COORDINATE_DECIMALS = 6
 

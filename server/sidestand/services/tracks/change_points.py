@@ -8,7 +8,7 @@ from sidestand.services.tracks.fixes import Floats, compute_median, compute_norm
 from sidestand.services.tracks.motion import DRIFT_DIAMETER_METERS
 
 MIN_SHIFT_METERS = 50
-MIN_SHIFT_TO_NOISE_RATIO = 15
+MIN_SHIFT_TO_NOISE_RATIO = 10
 MIN_PART_LENGTH = 5
 
 
@@ -39,11 +39,11 @@ def are_distinct(before: Floats, after: Floats) -> bool:
         return False
     center_before, center_after = compute_median(before), compute_median(after)
     noise_meters = max(
-        float(compute_median(compute_norms(before - center_before))),
-        float(compute_median(compute_norms(after - center_after))),
+        compute_norms(before - center_before).mean(),
+        compute_norms(after - center_after).mean(),
     )
     shift_meters = float(np.linalg.norm(center_after - center_before))
-    return shift_meters >= max(MIN_SHIFT_METERS, MIN_SHIFT_TO_NOISE_RATIO * noise_meters)
+    return bool(shift_meters >= max(MIN_SHIFT_METERS, MIN_SHIFT_TO_NOISE_RATIO * noise_meters))
 
 
 def find_change_point(points: Floats) -> int:

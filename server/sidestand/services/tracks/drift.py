@@ -1,4 +1,4 @@
-"""Removes the distance that a receiver adds while the vehicle is at rest or slow."""
+"""Removes the distance that a receiver adds while the vehicle is at rest."""
 
 from collections.abc import Iterator
 from dataclasses import replace
@@ -8,29 +8,24 @@ from typing import NamedTuple
 import numpy as np
 
 from sidestand.services.tracks.fixes import (
-    KMH_PER_METER_PER_SECOND,
     Fixes,
     Floats,
     Mask,
     compute_median,
     compute_norms,
-    compute_prefix_sums,
 )
 from sidestand.services.tracks.motion import (
     DRIFT_DIAMETER_METERS,
     DRIFT_RADIUS_METERS,
     find_rolling_steps,
 )
-from sidestand.services.tracks.stops import find_stops
-from sidestand.services.tracks.trend import compute_trend
+from sidestand.services.tracks.stops import MAX_STATIONARY_KMH, find_stops
 
 MIN_NOISE_RADIUS_METERS = 5
 # Of two-dimensional Gaussian noise, 94% lies within twice the median distance.
 NOISE_RADIUS_PER_MEDIAN_DISTANCE = 2
 
-SLOW_WINDOW_SECONDS = 10
-MAX_SLOW_KMH = 7
-SLOW_FIX_SPACING_METERS = 20
+MIN_SLEEP_SECONDS = 120
 
 
 class Stop(NamedTuple):
@@ -97,7 +92,21 @@ def extend_stop(fixes: Fixes, is_rolling_fix: Mask, core: slice, bounds: slice) 
     # A fix taken while rolling is more accurate than any average of drift.
     rolling_ends = [index for index in (arrival, departure) if is_rolling[index]]
     anchor = rolling_ends[0] if rolling_ends else first + int(core_distances.argmin())
-    return Stop(bounds.start + arrival, bounds.start + departure, bounds.start + anchor)
+    arrival, departure = bounds.start + arrival, bounds.start + departure
+    if arrival > bounds.start and is_sleep_step(fixes, arrival - 1):
+        arrival -= 1
+    if departure < bounds.stop - 1 and is_sleep_step(fixes, departure):
+        departure += 1
+    return Stop(arrival, departure, bounds.start + anchor)
+
+
+def is_sleep_step(fixes: Fixes, step: int) -> bool:
+    """Trackers report rarely while parked, so a long, nearly still step is part of the stop."""
+    return bool(
+        fixes.step_seconds[step] >= MIN_SLEEP_SECONDS
+        and fixes.step_kmh[step] < MAX_STATIONARY_KMH
+        and fixes.step_meters[step] <= DRIFT_DIAMETER_METERS
+    )
 
 
 def count_edge_fixes(distances: Floats, is_rolling: Mask, noise_radius: float) -> int:
@@ -114,20 +123,3 @@ def count_edge_fixes(distances: Floats, is_rolling: Mask, noise_radius: float) -
     while index > 0 and distances[index - 1] < distances[index]:
         index -= 1
     return index
-
-
-def thin_slow_fixes(fixes: Fixes) -> Fixes:
-    """Keep slow fixes only every few metres of progress, since shorter steps are mostly noise."""
-    is_candidate = (fixes.step_seconds <= 2 * SLOW_WINDOW_SECONDS) & (
-        np.minimum(fixes.speed_kmh[:-1], fixes.speed_kmh[1:]) < MAX_SLOW_KMH
-    )
-    if not is_candidate.any():
-        return fixes
-    trend_kmh = np.full(len(is_candidate), float(MAX_SLOW_KMH))
-    trend = compute_trend(fixes, np.flatnonzero(is_candidate), SLOW_WINDOW_SECONDS)
-    trend_kmh[is_candidate] = trend.speed_kmh
-    is_slow = trend_kmh < MAX_SLOW_KMH
-    progress = compute_prefix_sums(trend_kmh / KMH_PER_METER_PER_SECOND * fixes.step_seconds)
-    has_progressed = np.diff(progress // SLOW_FIX_SPACING_METERS) > 0
-    is_dropped = is_slow[:-1] & is_slow[1:] & ~has_progressed[:-1]
-    return fixes[~np.pad(is_dropped, 1)]

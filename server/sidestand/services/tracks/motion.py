@@ -7,9 +7,11 @@ import numpy as np
 from sidestand.services.tracks.fixes import (
     Fixes,
     Floats,
+    Indices,
     Mask,
     compute_norms,
     find_runs,
+    is_near_in_time,
     mark_runs,
 )
 
@@ -33,6 +35,8 @@ MIN_REPORTED_ROLLING_RUN = RunLength(step_count=3, seconds=15, meters=60)
 MIN_INFERRED_ROLLING_RUN = RunLength(step_count=10, seconds=20, meters=60)
 # The chord of two steps over their length; 0.8 allows a turn of about 75 degrees.
 MIN_STRAIGHTNESS = 0.8
+TRAVEL_WINDOW_SECONDS = 90
+MAX_ROLLING_SECONDS = 5 * 60
 
 
 def find_riding_steps(fixes: Fixes) -> Mask:
@@ -47,6 +51,7 @@ def find_rolling_steps(fixes: Fixes) -> Mask:
     """Mark riding and slower but sustained motion, as in a car park or a queue.
 
     Without a reported speed, motion shows as steps that continue in a similar direction.
+    Drift can imitate both, so slow motion counts only within a few minutes of real travel.
     """
     speed_kmh = fill_dips(fixes.speed_kmh, MIN_RIDING_KMH)
     reported_kmh = np.minimum(speed_kmh[:-1], speed_kmh[1:])
@@ -56,11 +61,24 @@ def find_rolling_steps(fixes: Fixes) -> Mask:
     is_inferred = (
         np.isnan(reported_kmh) & (fixes.step_kmh >= MIN_ROLLING_KMH) & find_straight_steps(fixes)
     )
-    return (
-        find_riding_steps(fixes)
-        | keep_long_runs(fixes, is_reported, MIN_REPORTED_ROLLING_RUN)
-        | keep_long_runs(fixes, is_inferred, MIN_INFERRED_ROLLING_RUN)
-    )
+    is_riding = find_riding_steps(fixes)
+    is_sustained = keep_long_runs(fixes, is_reported, MIN_REPORTED_ROLLING_RUN)
+    is_sustained |= keep_long_runs(fixes, is_inferred, MIN_INFERRED_ROLLING_RUN)
+    slow_steps = np.flatnonzero(is_sustained & ~is_riding)
+
+    is_travel = is_riding.copy()
+    is_travel[slow_steps] = leaves_drift_area(fixes, slow_steps)
+    is_rolling = is_riding.copy()
+    is_rolling[slow_steps] = is_near_in_time(fixes, slow_steps, is_travel, MAX_ROLLING_SECONDS)
+    return is_rolling
+
+
+def leaves_drift_area(fixes: Fixes, steps: Indices) -> Mask:
+    """Mark the `steps` around which the position changes by more than drift can explain."""
+    seconds = fixes.epoch_seconds
+    earlier = np.searchsorted(seconds, seconds[steps] - TRAVEL_WINDOW_SECONDS)
+    later = np.searchsorted(seconds, seconds[steps] + TRAVEL_WINDOW_SECONDS, side="right") - 1
+    return compute_norms(fixes.ecef[later] - fixes.ecef[earlier]) > DRIFT_DIAMETER_METERS
 
 
 def fill_dips(speed_kmh: Floats, min_neighbor_kmh: float) -> Floats:

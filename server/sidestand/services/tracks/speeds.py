@@ -49,4 +49,5 @@ def derive_speeds(segment: Fixes) -> Floats:
     )
     after = compute_norms(segment.ecef[later] - segment.ecef[:-1]) / (seconds[later] - seconds[:-1])
     speeds: Floats = np.minimum(np.append(np.inf, before), np.append(after, np.inf))
+    speeds[[0, -1]] = speeds[:2].min(), speeds[-2:].min()
     return np.minimum(speeds * KMH_PER_METER_PER_SECOND, MAX_SPEED_KMH)

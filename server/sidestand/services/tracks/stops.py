@@ -11,6 +11,7 @@ from sidestand.services.tracks.fixes import (
     compute_norms,
     compute_prefix_sums,
     find_runs,
+    is_near_in_time,
     mark_runs,
     split_at_steps,
 )
@@ -22,7 +23,8 @@ from sidestand.services.tracks.motion import (
 )
 from sidestand.services.tracks.trend import Trend, compute_trend
 
-STATIONARY_WINDOW_SECONDS = 60
+# The longer window finds drift that is smooth enough to resemble a slow push for a minute.
+STATIONARY_WINDOWS_SECONDS = (60, 600)
 MAX_STATIONARY_KMH = 1.5
 MAX_PAUSE_SECONDS = 15 * 60
 MIN_PAUSE_DRIFT_METERS = 10
@@ -52,13 +54,21 @@ def find_stops(fixes: Fixes, is_rolling: Mask) -> list[slice]:
 
 def find_stationary_steps(fixes: Fixes, is_rolling: Mask) -> tuple[Indices, Floats]:
     """Return the steps in which the vehicle is at rest, and an estimate of its position in each."""
+    is_stationary = find_pause_steps(fixes, is_rolling)
+    centers = fixes.ecef[:-1].copy(order="K")
     candidates = np.flatnonzero(~is_rolling)
-    trend = compute_trend(fixes, candidates, STATIONARY_WINDOW_SECONDS)
-    is_level = has_no_trend(trend)
-    is_stationary = is_level | find_pause_steps(fixes, is_rolling)[candidates]
-    # The window around a step of a short pause includes riding, so its mean is no estimate.
-    centers = np.where(is_level[:, np.newaxis], trend.center, fixes.ecef[candidates])
-    return candidates[is_stationary], centers[is_stationary]
+    for window_seconds in STATIONARY_WINDOWS_SECONDS:
+        trend = compute_trend(fixes, candidates, window_seconds)
+        is_level = has_no_trend(trend)
+        is_stationary[candidates[is_level]] = True
+        centers[candidates[is_level]] = trend.center[is_level]
+        is_explained = is_stationary | is_rolling
+        candidates = candidates[
+            ~is_near_in_time(fixes, candidates, is_explained, 2 * window_seconds)
+        ]
+        if len(candidates) == 0:
+            break
+    return np.flatnonzero(is_stationary), centers[is_stationary]
 
 
 def has_no_trend(trend: Trend) -> Mask:
