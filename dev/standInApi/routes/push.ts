@@ -1,3 +1,41 @@
-import type { Routes } from '../route';
+import type { ConfirmEmailRequest, RequestEmailConfirmationRequest } from '@/api/generated';
 
-export const pushRoutes: Routes = {};
+import { createErrorResponse, NO_CONTENT, type Routes } from '../route';
+import type { StandInApiState } from '../state';
+
+export const EMAIL_CONFIRMATION_CODE = '246810';
+const PAGE_SIZE = 100;
+
+/** The address to which the last code was sent. */
+const pendingEmails = new WeakMap<StandInApiState, string | null>();
+
+export const pushRoutes: Routes = {
+  'PUT /push/registration': () => NO_CONTENT,
+
+  'GET /push/messages': (state) => ({ status: 200, body: state.pushMessages.slice(0, PAGE_SIZE) }),
+
+  'POST /push/messages/:id/ack': (state, { id }) => {
+    state.pushMessages = state.pushMessages.filter((message) => message.id !== id);
+    return NO_CONTENT;
+  },
+
+  'POST /push/test': () => NO_CONTENT,
+
+  'POST /account/email/code': (state, { body }) => {
+    const { email, currentPassword } = body as RequestEmailConfirmationRequest;
+    if (email && currentPassword !== state.password) {
+      return createErrorResponse(403, 'wrong_password');
+    }
+    pendingEmails.set(state, email ?? state.user.email);
+    return NO_CONTENT;
+  },
+
+  'POST /account/email/confirm': (state, { body }) => {
+    const email = pendingEmails.get(state);
+    if (!email || (body as ConfirmEmailRequest).code !== EMAIL_CONFIRMATION_CODE) {
+      return createErrorResponse(400, 'invalid_code');
+    }
+    state.user = { ...state.user, email, isEmailConfirmed: true };
+    return { status: 200, body: state.user };
+  },
+};

@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { api } from '@/api/api';
+import { getErrorMessage } from '@/api/errors';
+import type { RequestEmailConfirmationRequest } from '@/api/generated';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { FormNotice } from '@/components/FormNotice';
+import { useApiForm } from '@/hooks/useApiForm';
+import { userReceived } from '@/store/accountSlice';
+import { useAppDispatch } from '@/store/hooks';
+import { showErrorToast, showSuccessToast } from '@/utils/feedback';
+
+import { EmailBackupLayout } from './EmailBackupLayout';
+
+const codeFormSchema = z.object({
+  code: z
+    .string()
+    .overwrite((text) => text.normalize('NFKC').replace(/\D/g, ''))
+    .length(6, 'Enter the 6-digit code.'),
+});
+
+interface CodeStepProps {
+  email: string;
+  /** The request that sent the code. It is repeated for a new code. */
+  request: RequestEmailConfirmationRequest;
+  onBack: () => void;
+  onConfirmed: () => void;
+}
+
+export function CodeStep({ email, request, onBack, onConfirmed }: CodeStepProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const [confirmEmail] = api.useConfirmEmailMutation();
+  const [requestCode, { isLoading: isResending }] = api.useRequestEmailConfirmationMutation();
+  const form = useApiForm({
+    schema: codeFormSchema,
+    defaultValues: { code: '' },
+    errorFields: { invalid_code: 'code' },
+    onSubmit: async (confirmEmailRequest) => {
+      dispatch(userReceived(await confirmEmail({ confirmEmailRequest }).unwrap()));
+      showSuccessToast('E-mail backup is on.');
+      onConfirmed();
+    },
+  });
+
+  async function resendCode(): Promise<void> {
+    const { error } = await requestCode({ requestEmailConfirmationRequest: request });
+    if (error) return showErrorToast(getErrorMessage(error));
+    form.reset();
+    showSuccessToast('We sent a new code.');
+  }
+
+  return (
+    <EmailBackupLayout
+      heading="Check your inbox"
+      message={`We sent a 6-digit code to ${email}. If it isn’t there, look in your spam folder.`}
+      onBack={onBack}
+      footer={
+        <>
+          <Button
+            label="Confirm"
+            isDisabled={!form.isOnline}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+          <Button
+            variant="plain"
+            label="Send a new code"
+            isDisabled={!form.isOnline}
+            isLoading={isResending}
+            onPress={resendCode}
+          />
+        </>
+      }
+    >
+      <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
+      <FormField
+        autoFocus
+        control={form.control}
+        name="code"
+        label="Code"
+        icon="numeric"
+        placeholder="6 digits"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </EmailBackupLayout>
+  );
+}
