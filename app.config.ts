@@ -22,7 +22,8 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'USE_FINGERPRINT',
 ];
 
-const config: ExpoConfig = {
+// A function, because Expo caches this module and may load .env after the first evaluation.
+const createConfig = (): ExpoConfig => ({
   name: 'Sidestand',
   slug: 'sidestand',
   scheme: 'sidestand',
@@ -95,6 +96,6 @@ const config: ExpoConfig = {
     './plugins/withAndroidAlerts.ts',
     ['./plugins/withGoogleMapsKey.ts', { apiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
-};
+});
 
-export default config;
+export default createConfig;

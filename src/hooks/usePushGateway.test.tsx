@@ -22,7 +22,7 @@ beforeEach(() => {
 
 async function runOnGateway(control) {
   await act(async () => control());
-  await advanceTime(0);
+  await advanceTime(100);
 }
 
 it('registers the signed-in phone', async () => {
@@ -76,7 +76,7 @@ it('opens a tapped alarm and marks it read', async () => {
 it('opens the alarm whose tap launched the app', async () => {
   pushGateway.tapNotification(buildAlarmPayload());
   await renderApp(app);
-  await advanceTime(0);
+  await advanceTime(100);
   expect(screen.getByRole('heading', { name: 'Wire cut' })).toBeOnTheScreen();
 });
 

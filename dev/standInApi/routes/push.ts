@@ -1,4 +1,4 @@
-import type { ConfirmEmailRequest, RequestEmailConfirmationRequest } from '@/api/generated';
+import type { ConfirmEmailRequest, EmailConfirmationRequest } from '@/api/generated';
 
 import { createErrorResponse, NO_CONTENT, type Routes } from '../route';
 import type { StandInApiState } from '../state';
@@ -22,7 +22,7 @@ export const pushRoutes: Routes = {
   'POST /push/test': () => NO_CONTENT,
 
   'POST /account/email/code': (state, { body }) => {
-    const { email, currentPassword } = body as RequestEmailConfirmationRequest;
+    const { email, currentPassword } = body as EmailConfirmationRequest;
     if (email && currentPassword !== state.password) {
       return createErrorResponse(403, 'wrong_password');
     }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { api } from '@/api/api';
 import { getErrorMessage } from '@/api/errors';
-import type { RequestEmailConfirmationRequest } from '@/api/generated';
+import type { EmailConfirmationRequest } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
@@ -24,7 +24,7 @@ const codeFormSchema = z.object({
 interface CodeStepProps {
   email: string;
   /** The request that sent the code. It is repeated for a new code. */
-  request: RequestEmailConfirmationRequest;
+  request: EmailConfirmationRequest;
   onBack: () => void;
   onConfirmed: () => void;
 }
@@ -45,7 +45,7 @@ export function CodeStep({ email, request, onBack, onConfirmed }: CodeStepProps)
   });
 
   async function resendCode(): Promise<void> {
-    const { error } = await requestCode({ requestEmailConfirmationRequest: request });
+    const { error } = await requestCode({ emailConfirmationRequest: request });
     if (error) return showErrorToast(getErrorMessage(error));
     form.reset();
     showSuccessToast('We sent a new code.');

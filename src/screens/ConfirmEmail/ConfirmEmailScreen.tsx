@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import type { RequestEmailConfirmationRequest } from '@/api/generated';
+import type { EmailConfirmationRequest } from '@/api/generated';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 
@@ -10,7 +10,7 @@ import { NewAddressStep } from './NewAddressStep';
 
 type Step =
   | { name: 'currentAddress' | 'newAddress' }
-  | { name: 'code'; email: string; request: RequestEmailConfirmationRequest };
+  | { name: 'code'; email: string; request: EmailConfirmationRequest };
 
 export function ConfirmEmailScreen({ navigation }: ScreenProps<'ConfirmEmail'>): ReactElement {
   const user = useAppSelector((state) => state.account.user);

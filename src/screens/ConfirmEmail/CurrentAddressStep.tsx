@@ -33,7 +33,7 @@ export function CurrentAddressStep({
   const [requestCode, { isLoading, error }] = api.useRequestEmailConfirmationMutation();
 
   async function sendCode(): Promise<void> {
-    const result = await requestCode({ requestEmailConfirmationRequest: {} });
+    const result = await requestCode({ emailConfirmationRequest: {} });
     if (!result.error) onCodeSent();
   }
 

@@ -29,7 +29,7 @@ export function NewAddressStep({ onBack, onCodeSent }: NewAddressStepProps): Rea
       wrong_password: 'currentPassword',
     },
     onSubmit: async (request) => {
-      await requestCode({ requestEmailConfirmationRequest: request }).unwrap();
+      await requestCode({ emailConfirmationRequest: request }).unwrap();
       onCodeSent(request);
     },
   });
