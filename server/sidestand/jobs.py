@@ -10,7 +10,15 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sidestand.context import ServerContext
 from sidestand.database import DATABASE_UNAVAILABLE_ERRORS
-from sidestand.services import command_delivery, commands, push, rate_limits, sessions, unbinding
+from sidestand.services import (
+    backup_mail,
+    command_delivery,
+    commands,
+    push,
+    rate_limits,
+    sessions,
+    unbinding,
+)
 from sidestand.services.alarms import offline
 from sidestand.services.expiry import get_service_date
 from sidestand.services.expiry_reminders import queue_expiry_reminders
@@ -41,6 +49,10 @@ async def send_expiry_reminders(session: AsyncSession, context: ServerContext) -
     await queue_expiry_reminders(session, now, today)
 
 
+async def send_backup_mails(session: AsyncSession, context: ServerContext) -> None:
+    await backup_mail.send_backup_mails(session, context.settings, context.clock)
+
+
 async def purge_positions(session: AsyncSession, context: ServerContext) -> None:
     await unbinding.purge_positions(session)
 
@@ -60,6 +72,7 @@ SCHEDULE: Schedule = {
     deliver_commands: timedelta(seconds=2),
     fail_timed_out_commands: timedelta(seconds=1),
     raise_offline_alarms: timedelta(seconds=5),
+    send_backup_mails: timedelta(seconds=5),
     send_expiry_reminders: timedelta(seconds=15),
     purge_positions: timedelta(seconds=10),
     delete_stale_rows: timedelta(minutes=10),

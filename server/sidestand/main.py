@@ -13,7 +13,21 @@ from sidestand import jobs
 from sidestand.clock import Clock, get_system_time
 from sidestand.config import Settings
 from sidestand.context import open_context
-from sidestand.routes import account, alarms, auth, devices, events, platform, push, system, tracks
+from sidestand.routes import (
+    account,
+    account_deletion,
+    alarms,
+    auth,
+    avatars,
+    devices,
+    email,
+    events,
+    passwords,
+    platform,
+    push,
+    system,
+    tracks,
+)
 from sidestand.routes.error_handlers import add_error_handlers
 from sidestand.schemas.base import ErrorResponse
 
@@ -28,7 +42,11 @@ ROUTERS = (
     push.router,
     alarms.router,
     auth.router,
+    passwords.router,
     account.router,
+    account_deletion.router,
+    email.router,
+    avatars.router,
     system.router,
     events.router,
 )

@@ -4,7 +4,7 @@ from datetime import date
 from enum import StrEnum, auto
 from typing import Annotated, Any
 
-from pydantic import AfterValidator, AwareDatetime, Field
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
 
 from sidestand.models.alarm import AlarmType
 from sidestand.schemas.base import ApiModel, Imei
@@ -17,10 +17,18 @@ def discard_negative(value: float) -> float | None:
     return None if value < 0 else value
 
 
-Latitude = Annotated[float, Field(ge=-90, le=90)]
-Longitude = Annotated[float, Field(ge=-180, le=180)]
-Reading = Annotated[float, Field(le=1_000), AfterValidator(discard_negative)]
-Heading = Annotated[float, Field(le=360), AfterValidator(discard_negative)]
+def reject_boolean(value: object) -> object:
+    """Pydantic accepts numeric strings, which platforms send, but also reads `false` as 0."""
+    if isinstance(value, bool):
+        raise ValueError("must be a number, not a boolean")
+    return value
+
+
+NotBoolean = BeforeValidator(reject_boolean)
+Latitude = Annotated[float, Field(ge=-90, le=90), NotBoolean]
+Longitude = Annotated[float, Field(ge=-180, le=180), NotBoolean]
+Reading = Annotated[float, Field(le=1_000), NotBoolean, AfterValidator(discard_negative)]
+Heading = Annotated[float, Field(le=360), NotBoolean, AfterValidator(discard_negative)]
 
 
 class ProvisionRequest(ApiModel):
