@@ -58,7 +58,7 @@ Sidestand is running. Ctrl-C stops it.
 
   App           ${previewUrl}
   Test login    ${DEMO_LOGIN.identifier} / ${DEMO_LOGIN.password}
-  Unbound IMEI  ${UNBOUND_IMEI} (add it as a device, and it starts riding)
+  Spare IMEI    ${UNBOUND_IMEI} (unbound until you add it as a device; then it rides)
   API           ${apiUrl}
   Trackers      npm run tracker -- help
 `);
