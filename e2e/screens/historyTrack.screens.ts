@@ -78,6 +78,6 @@ test('no track', async ({ page, bindTracker, openApp, account, captureScreen }) 
   await captureScreen('history-expired');
 
   await account.api.delete(`/devices/${tracker.imei}`);
-  await expect(page.getByText('Device not on your account')).toBeVisible();
+  await expect(page.getByText('Device removed')).toBeVisible();
   await captureScreen('history-unbound');
 });

@@ -171,6 +171,7 @@ describe('states', () => {
     await chooseOption('Yesterday');
     app.api.state.devices[0].isExpired = false;
     await returnToForeground();
+    await advanceTime(100);
     expect(screen.getByLabelText('Distance: 10.0 km')).toBeOnTheScreen();
   });
 
@@ -178,6 +179,6 @@ describe('states', () => {
     await openHistoryTrack(app);
     app.api.state.devices = [];
     await chooseOption('Yesterday');
-    expect(screen.getByText('Device not on your account')).toBeOnTheScreen();
+    expect(screen.getByText('Device removed')).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
+import { DeviceGoneView } from '@/components/DeviceGoneView';
 import { Header } from '@/components/Header';
-import { MessageView } from '@/components/MessageView';
 import { ServiceExpiredView } from '@/components/ServiceExpiredView';
 import { useDevice } from '@/hooks/useDevice';
 import { useRenewService } from '@/hooks/useRenewService';
@@ -42,13 +41,7 @@ export function HistoryTrackScreen({
       {device ? (
         <ServiceExpiredView onRenew={renewService} />
       ) : (
-        <MessageView
-          icon="link-variant-off"
-          title="Device not on your account"
-          message="This device has been unbound, and its trips were deleted."
-        >
-          <Button label="Back to Home" onPress={navigation.goBack} />
-        </MessageView>
+        <DeviceGoneView onBack={navigation.goBack} />
       )}
     </View>
   );

@@ -28,7 +28,7 @@ interface PanelMessageProps {
 
 function PanelMessage({ icon, tone, title, message, children }: PanelMessageProps): ReactElement {
   return (
-    <View className="min-h-[196px] justify-center gap-3">
+    <View className="min-h-[196px] justify-center gap-3 pt-2">
       <View aria-live="polite" className="items-center gap-1">
         <IconTile icon={icon} tone={tone} size={52} />
         <Text role="heading" variant="heading" className="mt-1.5 text-center">
@@ -121,7 +121,7 @@ export function TrackPanel({ query, selection }: TrackPanelProps): ReactElement 
       icon="map-marker-path"
       tone="info"
       title="No movement in this period"
-      message="Choose another period to see your trips."
+      message="Try another day or a longer period."
     />
   );
 }

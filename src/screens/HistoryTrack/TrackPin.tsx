@@ -12,7 +12,7 @@ const PINS = {
     icon: 'map-marker',
     color: 'card',
     fill: 'bg-ink',
-    size: 28,
+    size: 24,
     zIndex: 3,
   },
   start: {
@@ -20,7 +20,7 @@ const PINS = {
     icon: 'play',
     color: 'card',
     fill: 'bg-success',
-    size: 40,
+    size: 36,
     zIndex: 4,
   },
   end: {
@@ -28,7 +28,7 @@ const PINS = {
     icon: 'flag-checkered',
     color: 'card',
     fill: 'bg-danger',
-    size: 32,
+    size: 28,
     zIndex: 5,
   },
   playback: {
@@ -36,7 +36,7 @@ const PINS = {
     icon: 'motorbike',
     color: 'ink',
     fill: 'bg-brand',
-    size: 38,
+    size: 34,
     zIndex: 6,
   },
 } as const;

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   chooseOption,
@@ -9,6 +9,7 @@ import {
   openHistoryTrack,
   setTrack,
 } from '@dev/testing/historyTrack';
+import { buildAlarmPayload } from '@dev/testing/push/pushFactories';
 import { advanceTime, pressButton, setAppState } from '@dev/testing/renderApp';
 
 import { SLIDER_STEP_COUNT } from './PlaybackSlider';
@@ -80,7 +81,16 @@ it('plays from the start again after the end', async () => {
   expectPlaybackTime('07:18:01');
 });
 
-it('stops when the screen is no longer active', async () => {
+it('stops when another screen opens', async () => {
+  await playFor(1_000);
+  await act(async () => app.services.pushGateway.tapNotification(buildAlarmPayload()));
+  await advanceTime(5_000);
+  await pressButton('Back');
+  await advanceTime(5_000);
+  expectPlaybackTime('07:18:01');
+});
+
+it('stops when the app enters the background', async () => {
   await playFor(1_000);
   await setAppState('background');
   await advanceTime(5_000);
