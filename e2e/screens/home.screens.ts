@@ -7,7 +7,11 @@ function getMinutesAgo(minutes) {
 }
 
 const STATES = [
-  { name: 'parked', text: 'Parked', fixes: [{ ts: getMinutesAgo(134) }, {}] },
+  {
+    name: 'parked',
+    text: 'Parked',
+    fixes: Array.from({ length: 68 }, (_, index) => ({ ts: getMinutesAgo(134 - 2 * index) })),
+  },
   {
     name: 'moving-expiring',
     text: 'Moving',

@@ -12,7 +12,7 @@ import { Avatar } from '../Avatar';
 
 const MARKER_SIZE = 100;
 /** An arrowhead at the top of the marker, pointing north. */
-const HEADING_ARROW_PATH = 'M50 4 L61 20 Q50 16 39 20 Z';
+const HEADING_ARROW_PATH = 'M50 1.5 L60 22 L50 18 L40 22 Z';
 
 interface DeviceMarkerProps {
   device: Pick<Device, 'nickname' | 'avatarUrl'>;

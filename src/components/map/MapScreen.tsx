@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,9 +11,11 @@ import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 
 /** The sheet yields this much map to the subject, as long as it keeps MIN_SHEET_HEIGHT. */
-const MIN_MAP_HEIGHT = 96;
+const MIN_MAP_HEIGHT = 88;
 const MIN_SHEET_HEIGHT = 180;
 const MAX_SHEET_FRACTION = 0.6;
+/** Banners beyond this share of the screen scroll, so that large text cannot cover the map. */
+const MAX_BANNERS_FRACTION = 0.3;
 
 const styles = StyleSheet.create({ touchTransparent: { pointerEvents: 'box-none' } });
 
@@ -56,6 +58,7 @@ export function MapScreen({
 }: MapScreenProps): ReactElement {
   const { MapView } = useServices().map;
   const safeAreaInsets = useSafeAreaInsets();
+  const sheetScrollRef = useRef<ScrollView>(null);
   const [screenHeight, setScreenHeight] = useState<number | null>(null);
   const [controlsHeight, setControlsHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
@@ -80,12 +83,11 @@ export function MapScreen({
         </MapView>
       </View>
       <View
-        className="gap-2.5 px-4"
         style={[styles.touchTransparent, { paddingTop: safeAreaInsets.top + 10 }]}
         onLayout={(event) => setControlsHeight(event.nativeEvent.layout.height)}
       >
         <View
-          className="flex-row items-center justify-between gap-2.5"
+          className="flex-row items-center justify-between gap-2.5 px-4"
           style={styles.touchTransparent}
         >
           {header}
@@ -95,7 +97,15 @@ export function MapScreen({
             onPress={() => setPannedFocusKey(null)}
           />
         </View>
-        {banners}
+        {/* The padding gives the banners' shadows room; the negative margin takes it back. */}
+        <ScrollView
+          bounces={false}
+          className="-mb-4"
+          contentContainerClassName="gap-2.5 px-4 pb-4 pt-2.5"
+          style={screenHeight !== null && { maxHeight: screenHeight * MAX_BANNERS_FRACTION }}
+        >
+          {banners}
+        </ScrollView>
       </View>
       <Animated.View
         entering={FadeInDown}
@@ -109,7 +119,13 @@ export function MapScreen({
         onLayout={(event) => setSheetHeight(event.nativeEvent.layout.height)}
       >
         <View className="shrink rounded-t-sheet bg-card" style={shadows.sheet}>
-          <ScrollView bounces={false} className="rounded-t-sheet">
+          <ScrollView
+            ref={sheetScrollRef}
+            persistentScrollbar
+            bounces={false}
+            className="rounded-t-sheet"
+            onContentSizeChange={() => sheetScrollRef.current?.flashScrollIndicators()}
+          >
             <View
               className="gap-3 px-gutter pt-5"
               style={{ paddingBottom: footer ? 12 : paddingBottom }}
@@ -118,7 +134,7 @@ export function MapScreen({
             </View>
           </ScrollView>
           {footer && (
-            <View className="border-t border-control px-gutter pt-2" style={{ paddingBottom }}>
+            <View className="border-t border-border px-gutter pt-2" style={{ paddingBottom }}>
               {footer}
             </View>
           )}

@@ -72,13 +72,11 @@ export function DeviceSwitcherSheet({
                 dispatch(deviceSelected(device.imei));
                 onClose();
               }}
-              className={`flex-row items-center gap-3 rounded-card border-2 p-3 active:opacity-70 ${isSelected ? 'border-ink bg-card' : 'border-page bg-page'}`}
+              className={`flex-row items-center gap-3 rounded-card border-2 px-3 py-2.5 active:opacity-70 ${isSelected ? 'border-ink bg-card' : 'border-page bg-page'}`}
             >
               <Avatar kind="device" avatarUrl={device.avatarUrl} size={48} />
-              <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-                <Text variant="strong" className="shrink">
-                  {device.nickname}
-                </Text>
+              <View className="flex-1 items-start gap-1">
+                <Text variant="strong">{device.nickname}</Text>
                 <DeviceStatus device={device} refreshState={refreshState} />
               </View>
               <Icon

@@ -18,7 +18,7 @@ export function ExpiredHome({ device, header }: ExpiredHomeProps): ReactElement 
   const insets = useSafeAreaInsets();
   const renewService = useRenewService();
   return (
-    <View className="flex-1 bg-page">
+    <View className="flex-1 bg-card">
       <View className="gap-2.5 px-4" style={{ paddingTop: insets.top + 10 }}>
         <View className="flex-row">{header}</View>
         <ExpiryBanner device={device} />
