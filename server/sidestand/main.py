@@ -1,5 +1,6 @@
 """The application factory: `uvicorn sidestand.main:create_app --factory`."""
 
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -34,6 +35,7 @@ from sidestand.schemas.base import ErrorResponse
 # Ingest and avatar upload state their own, larger limits.
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 GZIP_LEVEL = 5
+LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
 ROUTERS = (
     platform.router,
@@ -58,6 +60,7 @@ def create_app(
     schedule: jobs.Schedule = jobs.SCHEDULE,
 ) -> FastAPI:
     server_settings = settings or Settings()
+    logging.basicConfig(format=LOG_FORMAT)
 
     @asynccontextmanager
     async def run_worker(app: FastAPI) -> AsyncIterator[None]:

@@ -4,6 +4,7 @@ import psycopg
 import pytest
 from alembic import command
 from fastapi.testclient import TestClient
+from passlib.context import CryptContext
 from sqlalchemy import NullPool, make_url
 from sqlmodel import Session, create_engine
 
@@ -11,6 +12,7 @@ from sidestand import jobs
 from sidestand.config import Settings
 from sidestand.database import create_database_engine, create_session_factory
 from sidestand.main import create_app
+from sidestand.services import password_hashing
 from tests.support import databases
 from tests.support.clients import IMEI, PLATFORM_API_KEY, Platform, sign_up
 from tests.support.clock import FakeClock
@@ -28,6 +30,13 @@ def pytest_sessionstart():
 @pytest.fixture(scope="session")
 def anyio_backend():
     return "asyncio"
+
+
+@pytest.fixture(autouse=True)
+def use_cheap_hashes(monkeypatch):
+    """Argon2 at its production cost would take most of the suite's time."""
+    context = CryptContext(schemes=["argon2"], argon2__memory_cost=64, argon2__rounds=1)
+    monkeypatch.setattr(password_hashing, "CRYPT_CONTEXT", context)
 
 
 @pytest.fixture(scope="session")

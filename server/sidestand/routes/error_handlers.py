@@ -6,6 +6,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
@@ -50,10 +51,15 @@ async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
 
 async def handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
     detail = "; ".join(
-        f"{'.'.join(map(str, item['loc']))}: {item['msg']}"
-        for item in error.errors()[:MAX_REPORTED_FIELD_ERRORS]
+        describe_field_error(item) for item in error.errors()[:MAX_REPORTED_FIELD_ERRORS]
     )
     return build_error_response(ApiError(ErrorCode.VALIDATION_ERROR, detail))
+
+
+def describe_field_error(error: ErrorDetails) -> str:
+    if error["type"] == "json_invalid":
+        return f"body: invalid JSON at character {error['loc'][-1]}: {error['ctx']['error']}"
+    return f"{'.'.join(map(str, error['loc']))}: {error['msg']}"
 
 
 async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:

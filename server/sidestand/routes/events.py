@@ -52,15 +52,13 @@ async def receive_caller(websocket: WebSocket, context: ServerContext) -> sessio
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
             message = AuthenticationMessage.model_validate_json(await receive_message(websocket))
-            caller = sessions.decode_token(message.token, context.settings.jwt_secret)
-            await context.signal_hub.is_listening.wait()
+        return sessions.decode_token(message.token, context.settings.jwt_secret)
     except TimeoutError:
         reason = f"Not authenticated within {AUTHENTICATION_TIMEOUT_SECONDS:g} s"
         raise WebSocketException(CLOSE_AUTHENTICATION_TIMEOUT, reason) from None
     except (ValidationError, ApiError):
         reason = "The first message must be {token} with a valid session token"
         raise WebSocketException(CLOSE_UNAUTHORIZED, reason) from None
-    return caller
 
 
 async def receive_message(websocket: WebSocket) -> str | bytes:
@@ -89,6 +87,7 @@ async def verify_session(context: ServerContext, caller: sessions.Caller) -> Non
 async def forward_signals(
     websocket: WebSocket, context: ServerContext, caller: sessions.Caller
 ) -> None:
+    await context.signal_hub.is_listening.wait()
     # Subscribing before the session check leaves no gap in which to miss a revocation.
     with context.signal_hub.subscribe(caller.user_id) as subscription:
         await verify_session(context, caller)
