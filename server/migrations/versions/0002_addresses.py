@@ -10,10 +10,12 @@ from sidestand.services.ecef import convert_to_ecef, format_cube
 revision = "0002"
 down_revision = "0001"
 
+# Random order gives a smaller GiST index than the source's order by country.
 INSERT_TOWNS = sa.text("""
     INSERT INTO towns (name, location)
     SELECT name, CAST(location AS cube)
     FROM unnest(CAST(:names AS text[]), CAST(:locations AS text[])) AS town (name, location)
+    ORDER BY random()
 """)
 
 

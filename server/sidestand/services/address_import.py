@@ -23,9 +23,10 @@ DELETE_SUPERSEDED_POINTS = """
     )
 """
 
+# Spatially ordered input makes the GiST indexes 10 times larger and 7 times slower to fill.
 INSERT_IMPORTED_POINTS = """
     INSERT INTO address_points (osm_id, kind, name, location, town, radius_meters)
-    SELECT * FROM imported_points
+    SELECT * FROM imported_points ORDER BY random()
 """
 
 

@@ -9,6 +9,7 @@ from sidestand.services.tracks.outliers import MAX_SPEED_KMH
 
 DERIVED_SPEED_WINDOW_SECONDS = 5
 MAX_ACCELERATION_KMH_PER_SECOND = 3
+MAX_SPEED_GAIN_KMH = 120
 REPORTED_SPEED_TOLERANCE_KMH = 30
 
 
@@ -31,7 +32,7 @@ def compute_speed_limits(segment: Fixes) -> Floats:
     """Return the highest speed at each fix that is consistent with one of its two steps."""
     step_limits = (
         segment.step_kmh
-        + segment.step_seconds * MAX_ACCELERATION_KMH_PER_SECOND
+        + np.minimum(segment.step_seconds * MAX_ACCELERATION_KMH_PER_SECOND, MAX_SPEED_GAIN_KMH)
         + REPORTED_SPEED_TOLERANCE_KMH
     )
     padded_limits = np.pad(step_limits, 1)
