@@ -2,18 +2,10 @@ import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
     ingestPositions: build.mutation<IngestPositionsApiResponse, IngestPositionsApiArg>({
-      query: (queryArg) => ({
-        url: `/platform/positions`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: (queryArg) => ({ url: `/platform/positions`, method: 'POST', body: queryArg.body }),
     }),
     ingestAlarms: build.mutation<IngestAlarmsApiResponse, IngestAlarmsApiArg>({
-      query: (queryArg) => ({
-        url: `/platform/alarms`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: (queryArg) => ({ url: `/platform/alarms`, method: 'POST', body: queryArg.body }),
     }),
     provisionDevice: build.mutation<ProvisionDeviceApiResponse, ProvisionDeviceApiArg>({
       query: (queryArg) => ({
@@ -29,20 +21,13 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     acknowledgeCommand: build.mutation<AcknowledgeCommandApiResponse, AcknowledgeCommandApiArg>({
-      query: (queryArg) => ({
-        url: `/platform/commands/${queryArg.id}/ack`,
-        method: 'POST',
-      }),
+      query: (queryArg) => ({ url: `/platform/commands/${queryArg.id}/ack`, method: 'POST' }),
     }),
     listDevices: build.query<ListDevicesApiResponse, ListDevicesApiArg>({
       query: () => ({ url: `/devices` }),
     }),
     bindDevice: build.mutation<BindDeviceApiResponse, BindDeviceApiArg>({
-      query: (queryArg) => ({
-        url: `/devices`,
-        method: 'POST',
-        body: queryArg.bindDeviceRequest,
-      }),
+      query: (queryArg) => ({ url: `/devices`, method: 'POST', body: queryArg.bindDeviceRequest }),
     }),
     updateDevice: build.mutation<UpdateDeviceApiResponse, UpdateDeviceApiArg>({
       query: (queryArg) => ({
@@ -52,10 +37,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     unbindDevice: build.mutation<UnbindDeviceApiResponse, UnbindDeviceApiArg>({
-      query: (queryArg) => ({
-        url: `/devices/${queryArg.imei}`,
-        method: 'DELETE',
-      }),
+      query: (queryArg) => ({ url: `/devices/${queryArg.imei}`, method: 'DELETE' }),
     }),
     getPosition: build.query<GetPositionApiResponse, GetPositionApiArg>({
       query: (queryArg) => ({ url: `/devices/${queryArg.imei}/position` }),
@@ -90,10 +72,7 @@ const injectedRtkApi = api.injectEndpoints({
       AcknowledgePushMessageApiResponse,
       AcknowledgePushMessageApiArg
     >({
-      query: (queryArg) => ({
-        url: `/push/messages/${queryArg.id}/ack`,
-        method: 'POST',
-      }),
+      query: (queryArg) => ({ url: `/push/messages/${queryArg.id}/ack`, method: 'POST' }),
     }),
     sendTestPush: build.mutation<SendTestPushApiResponse, SendTestPushApiArg>({
       query: () => ({ url: `/push/test`, method: 'POST' }),
@@ -116,30 +95,46 @@ const injectedRtkApi = api.injectEndpoints({
       query: (queryArg) => ({ url: `/alarms/${queryArg.id}` }),
     }),
     markAlarmRead: build.mutation<MarkAlarmReadApiResponse, MarkAlarmReadApiArg>({
-      query: (queryArg) => ({
-        url: `/alarms/${queryArg.id}/read`,
-        method: 'POST',
-      }),
+      query: (queryArg) => ({ url: `/alarms/${queryArg.id}/read`, method: 'POST' }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/signup`,
-        method: 'POST',
-        body: queryArg.signUpRequest,
-      }),
+      query: (queryArg) => ({ url: `/auth/signup`, method: 'POST', body: queryArg.signUpRequest }),
     }),
     signIn: build.mutation<SignInApiResponse, SignInApiArg>({
-      query: (queryArg) => ({
-        url: `/auth/signin`,
-        method: 'POST',
-        body: queryArg.signInRequest,
-      }),
+      query: (queryArg) => ({ url: `/auth/signin`, method: 'POST', body: queryArg.signInRequest }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/signout`, method: 'POST' }),
     }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/account/password`,
+        method: 'POST',
+        body: queryArg.changePasswordRequest,
+      }),
+    }),
+    requestPasswordReset: build.mutation<
+      RequestPasswordResetApiResponse,
+      RequestPasswordResetApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/auth/password-reset`,
+        method: 'POST',
+        body: queryArg.passwordResetRequest,
+      }),
+    }),
+    resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/password-reset/confirm`,
+        method: 'POST',
+        body: queryArg.resetPasswordRequest,
+      }),
+    }),
     getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
       query: () => ({ url: `/account` }),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/account`, method: 'DELETE' }),
     }),
     updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
       query: (queryArg) => ({
@@ -147,6 +142,29 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'PATCH',
         body: queryArg.updateAccountRequest,
       }),
+    }),
+    requestEmailConfirmation: build.mutation<
+      RequestEmailConfirmationApiResponse,
+      RequestEmailConfirmationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/account/email/code`,
+        method: 'POST',
+        body: queryArg.emailConfirmationRequest,
+      }),
+    }),
+    confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/account/email/confirm`,
+        method: 'POST',
+        body: queryArg.confirmEmailRequest,
+      }),
+    }),
+    uploadAvatar: build.mutation<UploadAvatarApiResponse, UploadAvatarApiArg>({
+      query: (queryArg) => ({ url: `/avatar`, method: 'POST', body: queryArg.bodyUploadAvatar }),
+    }),
+    getAvatar: build.query<GetAvatarApiResponse, GetAvatarApiArg>({
+      query: (queryArg) => ({ url: `/avatars/${queryArg.name}` }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({ url: `/health` }),
@@ -248,11 +266,41 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  passwordResetRequest: PasswordResetRequest;
+};
+export type ResetPasswordApiResponse = /** status 200 Successful Response */ AuthResponse;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
+};
 export type GetAccountApiResponse = /** status 200 Successful Response */ User;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type UpdateAccountApiResponse = /** status 200 Successful Response */ User;
 export type UpdateAccountApiArg = {
   updateAccountRequest: UpdateAccountRequest;
+};
+export type RequestEmailConfirmationApiResponse = unknown;
+export type RequestEmailConfirmationApiArg = {
+  emailConfirmationRequest: EmailConfirmationRequest;
+};
+export type ConfirmEmailApiResponse = /** status 200 Successful Response */ User;
+export type ConfirmEmailApiArg = {
+  confirmEmailRequest: ConfirmEmailRequest;
+};
+export type UploadAvatarApiResponse = /** status 200 Successful Response */ Avatar;
+export type UploadAvatarApiArg = {
+  bodyUploadAvatar: BodyUploadAvatar;
+};
+export type GetAvatarApiResponse = /** status 200 Successful Response */ Blob;
+export type GetAvatarApiArg = {
+  name: string;
 };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
@@ -535,8 +583,37 @@ export type SignInRequest = {
   password: string;
   phoneRegion?: string | null;
 };
+export type ChangePasswordRequest = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PasswordResetRequest = {
+  identifier: string;
+  phoneRegion?: string | null;
+};
+export type ResetPasswordRequest = {
+  identifier: string;
+  phoneRegion?: string | null;
+  code: string;
+  newPassword: string;
+};
 export type UpdateAccountRequest = {
   displayName: string;
+};
+export type EmailConfirmationRequest = {
+  email?: string | null;
+  currentPassword?: string | null;
+};
+export type ConfirmEmailRequest = {
+  code: string;
+};
+export type Avatar = {
+  /** A path on this API, such as /avatars/<name>.jpg */
+  avatarUrl: string;
+};
+export type BodyUploadAvatar = {
+  file: Blob;
+  imei?: string | null;
 };
 export type Health = {
   status: 'ok';

@@ -1,19 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { shadows } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-
-const MIN_TALL_WINDOW_HEIGHT = 780;
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface AuthLayoutProps {
   title: string;
@@ -49,7 +42,7 @@ export function AuthLayout({
   children,
 }: AuthLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   return (
     <View className="flex-1 overflow-hidden bg-brand" style={{ paddingTop: insets.top }}>
       <View className="absolute -right-24 -top-24 h-80 w-80 rounded-full bg-brandLight" />

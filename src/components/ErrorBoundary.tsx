@@ -12,7 +12,7 @@ function ErrorFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
       <MessageView
         icon="wrench-outline"
         title="Something went wrong"
-        message="This screen stopped working. Your tracker keeps reporting, and no alarm is lost."
+        message="This screen stopped working. Your tracker is still watching the bike."
       >
         <Button label="Back to Home" onPress={() => resetErrorBoundary()} />
       </MessageView>

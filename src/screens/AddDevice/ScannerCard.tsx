@@ -4,6 +4,7 @@ import { Keyboard, Pressable } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useOpenAppSettings } from '@/hooks/useOpenAppSettings';
 import { useServices } from '@/services/ServicesContext';
@@ -17,6 +18,7 @@ export function ScannerCard({ onScan }: { onScan: (imei: string) => void }): Rea
   const { barcodeScanner } = useServices();
   const isScreenActive = useIsScreenActive();
   const openAppSettings = useOpenAppSettings();
+  const isShortWindow = useIsShortWindow();
   const [scannerState, setScannerState] = useState<ScannerState>('idle');
 
   // Rechecks the permission when the rider returns from Settings.
@@ -54,9 +56,9 @@ export function ScannerCard({ onScan }: { onScan: (imei: string) => void }): Rea
         role="button"
         aria-label="Scan the barcode"
         onPress={startScanning}
-        className="items-center rounded-card bg-ink px-4 py-7 active:opacity-80"
+        className={`items-center rounded-card bg-ink px-4 active:opacity-80 ${isShortWindow ? 'py-3' : 'py-7'}`}
       >
-        <Icon name="barcode-scan" size={76} color="brand" />
+        <Icon name="barcode-scan" size={isShortWindow ? 48 : 76} color="brand" />
         <Text variant="strong" color="card" className="mt-2 text-center">
           Scan the barcode
         </Text>

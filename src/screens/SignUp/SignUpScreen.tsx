@@ -28,7 +28,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         control={form.control}
         name="displayName"
         label="Your name"
-        icon="racing-helmet"
+        icon="card-account-details-outline"
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="next"
