@@ -1,0 +1,24 @@
+import type { AvatarImage } from '@/services/imagePicker';
+
+export type SourceProblem = 'cameraDenied' | 'cameraFailed' | 'unreadablePhoto';
+
+export type AvatarStep =
+  | { name: 'source'; problem?: SourceProblem }
+  | { name: 'library' }
+  | { name: 'camera' }
+  | { name: 'review'; image: AvatarImage }
+  | { name: 'uploading'; image: AvatarImage }
+  | { name: 'failed'; image: AvatarImage; errorMessage: string; canRetry: boolean };
+
+export interface AvatarFlow {
+  /** Null while the sheet is closed. */
+  step: AvatarStep | null;
+  /** The sent share of the upload, from 0 to 1. */
+  progress: number;
+  open: () => void;
+  close: () => void;
+  showStep: (step: AvatarStep) => void;
+  openCamera: () => Promise<void>;
+  openLibrary: () => Promise<void>;
+  uploadImage: (image: AvatarImage) => Promise<void>;
+}

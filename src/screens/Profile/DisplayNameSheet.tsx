@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { api } from '@/api/api';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/FormField';
+import { FormNotice } from '@/components/FormNotice';
+import { ModalSheet } from '@/components/ModalSheet';
+import { useApiForm } from '@/hooks/useApiForm';
+import { playSuccessHaptic } from '@/utils/feedback';
+import { countCharacters, DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/utils/fieldSchemas';
+
+const nameFormSchema = z.object({ displayName: displayNameSchema });
+
+interface DisplayNameSheetProps {
+  displayName: string;
+  onClose: () => void;
+}
+
+export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps): ReactElement {
+  const [updateAccount] = api.useUpdateAccountMutation();
+  const form = useApiForm({
+    schema: nameFormSchema,
+    defaultValues: { displayName },
+    onSubmit: async (updateAccountRequest) => {
+      await updateAccount({ updateAccountRequest }).unwrap();
+      playSuccessHaptic();
+      onClose();
+    },
+  });
+
+  return (
+    <ModalSheet title="Edit name" onClose={onClose}>
+      <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
+      <FormField
+        autoFocus
+        control={form.control}
+        name="displayName"
+        label="Your name"
+        icon="account-outline"
+        counter={`${countCharacters(form.watch('displayName'))}/${DISPLAY_NAME_MAX_LENGTH}`}
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+      />
+      <Button
+        label="Save"
+        isDisabled={!form.isOnline}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </ModalSheet>
+  );
+}
