@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getErrorMessage } from '@/api/errors';
+import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import type { Device } from '@/api/generated';
 import { DeviceGoneView } from '@/components/DeviceGoneView';
 import { ErrorView } from '@/components/ErrorView';
@@ -29,12 +29,22 @@ function MessagePage({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+function DeviceGonePage(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <MessagePage>
+      <DeviceGoneView onBack={navigation.goBack} />
+    </MessagePage>
+  );
+}
+
 function DeviceView({ device }: { device: Device }): ReactElement {
   // Polling continues after expiry, so that a renewal restores the screen.
   const { snapshot, isReconnecting, isStale, error, refresh } = usePositionPolling(device.imei);
   const target = useVehicleTarget(device, snapshot, isStale);
   const renewService = useRenewService();
 
+  if (hasErrorCode(error, 'device_not_found')) return <DeviceGonePage />;
   if (device.isExpired) {
     return (
       <MessagePage>
@@ -68,12 +78,7 @@ function DeviceView({ device }: { device: Device }): ReactElement {
   );
 }
 
-export function FindVehicleScreen({ navigation, route }: ScreenProps<'FindVehicle'>): ReactElement {
+export function FindVehicleScreen({ route }: ScreenProps<'FindVehicle'>): ReactElement {
   const device = useDevice(route.params.imei);
-  if (device) return <DeviceView key={device.imei} device={device} />;
-  return (
-    <MessagePage>
-      <DeviceGoneView onBack={navigation.goBack} />
-    </MessagePage>
-  );
+  return device ? <DeviceView key={device.imei} device={device} /> : <DeviceGonePage />;
 }

@@ -56,7 +56,7 @@ export function GuidanceView({ device, target, isReconnecting }: GuidanceViewPro
         <Banner
           tone="warning"
           icon="crosshairs"
-          message="Turn on precise location for an exact route."
+          message="Precise location is off for Sidestand."
           action={{ label: 'Settings', onPress: openSettings }}
         />
       )}
@@ -64,7 +64,7 @@ export function GuidanceView({ device, target, isReconnecting }: GuidanceViewPro
         <Banner
           tone="warning"
           icon="crosshairs-question"
-          message="No GPS signal. The route starts where you last were."
+          message="No GPS signal. Using your last location."
           action={{ label: 'Retry', onPress: retry }}
         />
       )}

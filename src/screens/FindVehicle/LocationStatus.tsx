@@ -39,7 +39,7 @@ const CONTENT: Record<NoRouteReason, { graphic: ReactElement; title: string; cap
       </View>
     ),
     title: 'Finding your location…',
-    caption: 'The route appears in a moment.',
+    caption: 'This can take a few seconds.',
   },
   timedOut: {
     graphic: <IconTile icon="crosshairs-question" tone="warning" size={52} />,

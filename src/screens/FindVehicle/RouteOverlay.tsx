@@ -34,7 +34,7 @@ export function RouteOverlay({ phone, destination }: RouteOverlayProps): ReactEl
         isDotted
         coordinates={[coordinate, destination]}
         color={colors.ink}
-        width={5}
+        width={6}
         accessibilityLabel="Route to your vehicle"
       />
       <Marker

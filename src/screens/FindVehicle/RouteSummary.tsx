@@ -19,12 +19,12 @@ interface RouteSummaryProps {
 function Distance({ prefix, meters }: { prefix?: string; meters: number }): ReactElement {
   const { value, unit } = formatRouteDistance(meters);
   return (
-    <Text variant="heading" maxFontSizeMultiplier={1.4} className="leading-[48px]">
-      {prefix && `${prefix} `}
+    <Text variant="heading" maxFontSizeMultiplier={1.4} style={{ lineHeight: 48 }}>
+      {prefix}
       <Text variant="display" maxFontSizeMultiplier={1.4}>
-        {value}
+        {prefix ? ` ${value} ` : `${value} `}
       </Text>
-      {` ${unit}`}
+      {unit}
     </Text>
   );
 }
@@ -56,7 +56,7 @@ export function RouteSummary({ phone, target, arrival }: RouteSummaryProps): Rea
     return (
       <SummaryRow
         graphic={<SummaryIcon icon="map-marker-radius" tone="info" />}
-        caption="Your location is too rough to point the way"
+        caption="Your location is too rough for a direction"
       >
         <Distance prefix="Within" meters={distanceMeters + accuracyMeters} />
       </SummaryRow>

@@ -5,6 +5,8 @@ import { formatAge } from '@/utils/formatTime';
 
 import type { VehicleTarget } from './useVehicleTarget';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface TargetBannerProps {
   target: VehicleTarget;
   isReconnecting: boolean;
@@ -17,7 +19,8 @@ export function TargetBanner({ target, isReconnecting }: TargetBannerProps): Rea
     return <Banner isFloating tone="neutral" icon="cloud-off-outline" message={message} />;
   }
   if (target.status === 'offline') {
-    const message = `Tracker offline. Last known position, ${formatAge(target.ageSeconds)}.`;
+    const age = formatAge(target.ageSeconds).replaceAll(' ', NO_BREAK_SPACE);
+    const message = `Tracker offline. Last known position, ${age}.`;
     return <Banner isFloating tone="warning" icon="signal-off" message={message} />;
   }
   if (target.status === 'moving' && !target.isStale) {

@@ -181,7 +181,7 @@ describe('with approximate location', () => {
 
     await pressButton('Settings');
 
-    expect(screen.getByText('Turn on precise location for an exact route.')).toBeOnTheScreen();
+    expect(screen.getByText('Precise location is off for Sidestand.')).toBeOnTheScreen();
     expect(app.services.externalApps.openedTargets).toEqual(['app-settings']);
   });
 

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildAlarm } from '@dev/standInApi/factories';
 import {
   createFindVehicleApp,
   getPhoneCoordinate,
@@ -7,11 +8,12 @@ import {
   movePhone,
   openFindVehicle,
 } from '@dev/testing/findVehicle';
+import { buildAlarmPayload } from '@dev/testing/push/pushFactories';
 import { advanceTime, pressButton, setAppState } from '@dev/testing/renderApp';
 
 const WAITING_MESSAGE = 'Finding your location…';
 const TIMEOUT_MESSAGE = 'Can’t find your location';
-const STALE_MESSAGE = 'No GPS signal. The route starts where you last were.';
+const STALE_MESSAGE = 'No GPS signal. Using your last location.';
 
 async function openWithoutSignal() {
   const app = createFindVehicleApp();
@@ -156,6 +158,18 @@ describe('the location and compass subscriptions', () => {
     await leaveScreen();
     await advanceTime(16_000);
 
+    expect(app.services.phoneLocation.subscriptionCount).toBe(0);
+  });
+
+  it('stop when another screen opens on top', async () => {
+    const app = createFindVehicleApp();
+    app.api.state.alarms.push(buildAlarm());
+    await openFindVehicle(app);
+
+    act(() => app.services.pushGateway.tapNotification(buildAlarmPayload()));
+    await advanceTime(0);
+
+    expect(screen.getByText(WAITING_MESSAGE, { includeHiddenElements: true })).toBeOnTheScreen();
     expect(app.services.phoneLocation.subscriptionCount).toBe(0);
   });
 

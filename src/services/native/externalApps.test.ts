@@ -6,7 +6,7 @@ import { nativeExternalApps } from './externalApps';
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn(), openURL: jest.fn() }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { LOCATION_SOURCE_SETTINGS: 'android.settings.LOCATION_SOURCE_SETTINGS' },
   startActivityAsync: jest.fn(),
 }));
 
