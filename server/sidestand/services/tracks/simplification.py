@@ -75,7 +75,8 @@ def select_points(planes: list[Floats], line_ids: Indices, tolerance: float) -> 
         indices = indices[is_kept]
         if len(indices) <= MAX_POINT_COUNT:
             return indices
-        tolerance *= max(len(indices) / MAX_POINT_COUNT, MIN_TOLERANCE_GROWTH)
+        # The point count falls more slowly than the tolerance rises.
+        tolerance *= max((len(indices) / MAX_POINT_COUNT) ** 1.5, MIN_TOLERANCE_GROWTH)
 
 
 def simplify_lines(points: Floats, line_ids: Indices, tolerance: float) -> Indices:

@@ -56,7 +56,7 @@ def find_stationary_steps(fixes: Fixes, is_rolling: Mask) -> tuple[Indices, Floa
     """Return the steps in which the vehicle is at rest, and an estimate of its position in each."""
     is_stationary = find_pause_steps(fixes, is_rolling)
     centers = fixes.ecef[:-1].copy(order="K")
-    candidates = np.flatnonzero(~is_rolling)
+    candidates = np.flatnonzero(~is_rolling & ~is_stationary)
     for window_seconds in STATIONARY_WINDOWS_SECONDS:
         trend = compute_trend(fixes, candidates, window_seconds)
         is_level = has_no_trend(trend)
