@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, '..');
 const LINKED_ENTRIES = ['assets', 'node_modules', 'plugins', 'src'];
-const COPIED_ENTRIES = ['app.config.ts', 'package.json'];
+const COPIED_ENTRIES = ['app.config.ts', 'index.ts', 'package.json'];
 const ENVIRONMENT = {
   ...process.env,
   // Expo keeps an inherited value, and Jest sets one.
@@ -71,9 +71,7 @@ describe('Android manifest', () => {
       'FOREGROUND_SERVICE_SPECIAL_USE',
       'INTERNET',
       'POST_NOTIFICATIONS',
-      'READ_EXTERNAL_STORAGE',
       'VIBRATE',
-      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 

@@ -2,10 +2,9 @@ import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { execa } from 'execa';
-
 import { exitWithError } from './lib/errors';
 import { REPOSITORY_DIRECTORY } from './lib/paths';
+import { runCommand } from './lib/subprocess';
 
 const MAX_BUNDLE_BYTES = 6_000_000;
 const PLATFORMS = ['ios', 'android'] as const;
@@ -48,12 +47,13 @@ async function checkBundle(platform: string, bundleFile: string): Promise<void> 
 async function checkBundles(): Promise<void> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sidestand-bundles-'));
   try {
-    const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-    await execa(
-      'expo',
-      ['export', ...platformArgs, '--source-maps', '--output-dir', outputDirectory],
-      { cwd: REPOSITORY_DIRECTORY, env: EXPORT_ENVIRONMENT, preferLocal: true },
-    );
+    const exportArgs = ['export', '--source-maps', '--output-dir', outputDirectory];
+    await runCommand({
+      command: process.execPath,
+      args: [require.resolve('expo/bin/cli'), ...exportArgs],
+      cwd: REPOSITORY_DIRECTORY,
+      env: EXPORT_ENVIRONMENT,
+    });
     const metadata = await readJson<ExportMetadata>(path.join(outputDirectory, 'metadata.json'));
     for (const platform of PLATFORMS) {
       await checkBundle(

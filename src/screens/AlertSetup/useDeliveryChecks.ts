@@ -52,7 +52,7 @@ const BATTERY_STATES = {
   batteryRestricted: {
     icon: 'battery-alert-variant-outline',
     tone: 'warning',
-    subtitle: 'May delay alerts. Set Sidestand to Unrestricted',
+    subtitle: 'May delay alerts. Set it to Unrestricted',
     fixLabel: 'Open battery settings',
   },
 } satisfies Record<string, CheckState>;

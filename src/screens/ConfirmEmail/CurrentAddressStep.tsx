@@ -58,8 +58,8 @@ export function CurrentAddressStep({
       <FormNotice isOnline={isOnline} errorMessage={error && getErrorMessage(error)} />
       <Card>
         <ListRow
-          title={email}
-          subtitle={isConfirmed ? 'Confirmed' : 'Not confirmed yet'}
+          title={isConfirmed ? 'Confirmed' : 'Not confirmed yet'}
+          subtitle={email}
           leading={<IconTile {...(isConfirmed ? CONFIRMED_APPEARANCE : UNCONFIRMED_APPEARANCE)} />}
         />
       </Card>

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Text } from '@/components/Text';
 
-const EXPLANATION =
-  'If an alarm is still unread after a minute, we e-mail it to you with a link to the map.';
+const EXPLANATION = 'An alarm that’s unread after a minute goes to your inbox, with a map link.';
 
 interface EmailBackupLayoutProps extends Omit<ComponentProps<typeof ScrollScreen>, 'title'> {
   heading: string;

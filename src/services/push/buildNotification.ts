@@ -19,6 +19,7 @@ function formatAlarmLocation(alarm: AlarmPayload): string {
   return alarm.isLastKnownPosition ? `Last known position: ${location}` : location;
 }
 
+/** A newer server may send a kind or an alarm type that this version lacks; it still displays. */
 export function buildNotification(message: PushMessage): LocalNotification {
   const { payload } = message;
   switch (payload.kind) {
@@ -26,7 +27,7 @@ export function buildNotification(message: PushMessage): LocalNotification {
       return {
         // One id per device and type: Android drops an app's notifications past about 50.
         id: `alarm:${payload.imei}:${payload.type}`,
-        title: ALARM_APPEARANCE[payload.type].label,
+        title: ALARM_APPEARANCE[payload.type]?.label ?? 'Alarm',
         subtitle: payload.nickname,
         body: `${formatAlarmTime(payload.ts)} · ${formatAlarmLocation(payload)}`,
         isUrgent: true,
@@ -51,6 +52,14 @@ export function buildNotification(message: PushMessage): LocalNotification {
         isUrgent: true,
         timestampMs: Date.parse(payload.ts),
         message,
+      };
+    default:
+      return {
+        id: 'unknown',
+        title: 'New message',
+        body: 'Update Sidestand to see it.',
+        isUrgent: false,
+        timestampMs: Date.now(),
       };
   }
 }

@@ -122,6 +122,16 @@ describe('failures', () => {
     expect(phone.getSoundedIds()).toEqual(['1']);
   });
 
+  it.each([
+    ['kind', { id: '1', payload: { kind: 'geofence' } }],
+    ['alarm type', buildAlarmMessage('1', { type: 'tilt' })],
+  ])('is not held up by an unknown %s', async (_name, unknownMessage) => {
+    const phone = await connectPhone();
+    await phone.pushMessages(unknownMessage, buildAlarmMessage('2'));
+    expect(phone.display.notifications).toHaveLength(2);
+    expect(phone.api.state.pushMessages).toEqual([]);
+  });
+
   it('delivers when the storage is full', async () => {
     const phone = await connectPhone();
     jest.spyOn(phone.cacheStorage, 'setItem').mockRejectedValue(new Error('disk full'));
