@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -27,14 +27,23 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-1">
-        <View className="flex-1">
-          <SegmentedControl<Period>
-            accessibilityLabel="Period"
-            options={PRESET_OPTIONS}
-            value={period}
-            onChange={onChange}
-          />
-        </View>
+        {/* Scrolls when large text makes the presets wider than the sheet. */}
+        <ScrollView
+          horizontal
+          bounces={false}
+          showsHorizontalScrollIndicator={false}
+          className="flex-1 rounded-field"
+          contentContainerClassName="grow"
+        >
+          <View className="grow">
+            <SegmentedControl<Period>
+              accessibilityLabel="Period"
+              options={PRESET_OPTIONS}
+              value={period}
+              onChange={onChange}
+            />
+          </View>
+        </ScrollView>
         <View className="-mr-2">
           <IconButton
             variant={isCustom ? 'dark' : 'light'}
