@@ -29,7 +29,8 @@ const WORLD_SIZE_POINTS = 256;
 const MAX_MERCATOR_LATITUDE = 85.05;
 /** Keeps a marker at the edge of the focus clear of the screen's edge and the sheet. */
 const FOCUS_PADDING_POINTS = 52;
-const MIN_FRAME_POINTS = 40;
+/** In a small visible area the padding shrinks, so that the focus keeps this share of it. */
+const MIN_FRAME_FRACTION = 0.6;
 
 /** The Web Mercator ordinate, in degrees of longitude, growing southwards. */
 function projectLatitude(lat: number): number {
@@ -83,7 +84,7 @@ export function getFocusCamera(
   }
 
   const getFrameLength = (visibleLength: number): number =>
-    Math.max(MIN_FRAME_POINTS, visibleLength - 2 * FOCUS_PADDING_POINTS);
+    Math.max(1, visibleLength * MIN_FRAME_FRACTION, visibleLength - 2 * FOCUS_PADDING_POINTS);
   const scale = Math.min(
     getFrameLength(size.width) / (bounds.right - bounds.left),
     getFrameLength(size.height - insets.top - insets.bottom) / (bounds.bottom - bounds.top),

@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Device } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
-import { Pill } from '@/components/Pill';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
 import { formatAge } from '@/utils/formatTime';
@@ -32,11 +31,7 @@ export function VehicleRow({ device, target }: VehicleRowProps): ReactElement {
           <Text variant="caption" color="muted">
             Last fix {formatAge(target.ageSeconds)}
           </Text>
-          {target.isStale ? (
-            <Pill tone="warning" icon="history" label={`Was ${target.status}`} />
-          ) : (
-            <StatusPill status={target.status} />
-          )}
+          <StatusPill status={target.status} isStale={target.isStale} />
         </View>
       </View>
     </View>

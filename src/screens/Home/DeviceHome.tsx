@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Device } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { DeviceMarker } from '@/components/map/DeviceMarker';
 import { MapScreen } from '@/components/map/MapScreen';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { usePositionPolling } from '@/hooks/usePositionPolling';
 import { getCoordinate } from '@/utils/geodesy';
 
@@ -18,9 +18,6 @@ import { PositionError } from './PositionError';
 import { ReconnectingBanner } from './ReconnectingBanner';
 import { StatusCard } from './StatusCard';
 
-/** Below this window height, at normal text size, the sheet scrolls and Find Vehicle is pinned. */
-const COMPACT_WINDOW_HEIGHT = 700;
-
 interface DeviceHomeProps {
   device: Device;
   header: ReactNode;
@@ -29,7 +26,8 @@ interface DeviceHomeProps {
 export function DeviceHome({ device, header }: DeviceHomeProps): ReactElement {
   const { imei } = device;
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
+  // In a short window the sheet scrolls, so Find Vehicle is pinned below it.
+  const isCompact = useIsShortWindow();
   // Polling continues after expiry, which is how a renewal is noticed.
   const { snapshot, isReconnecting, isStale, error, refresh } = usePositionPolling(imei);
   const position = snapshot?.position;
@@ -38,7 +36,6 @@ export function DeviceHome({ device, header }: DeviceHomeProps): ReactElement {
 
   if (device.isExpired) return <ExpiredHome device={device} header={header} />;
 
-  const isCompact = height / fontScale < COMPACT_WINDOW_HEIGHT;
   const findVehicleButton = (
     <Button
       icon="navigation-variant"

@@ -75,9 +75,16 @@ export function DeviceSwitcherSheet({
               className={`flex-row items-center gap-3 rounded-card border-2 px-3 py-2.5 active:opacity-70 ${isSelected ? 'border-ink bg-card' : 'border-page bg-page'}`}
             >
               <Avatar kind="device" avatarUrl={device.avatarUrl} size={48} />
-              <View className="flex-1 items-start gap-1">
-                <Text variant="strong">{device.nickname}</Text>
-                <DeviceStatus device={device} refreshState={refreshState} />
+              <View className="flex-1 gap-0.5">
+                <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+                  <Text variant="strong">{device.nickname}</Text>
+                  <DeviceStatus device={device} refreshState={refreshState} />
+                </View>
+                {device.address !== null && (
+                  <Text variant="caption" color="muted" numberOfLines={1}>
+                    {device.address}
+                  </Text>
+                )}
               </View>
               <Icon
                 name={isSelected ? 'check-circle' : 'circle-outline'}

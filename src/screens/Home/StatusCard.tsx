@@ -33,7 +33,7 @@ interface StatusLabelProps {
 function StatusLabel({ position, serverNowMs, isStale }: StatusLabelProps): ReactElement {
   const { status, statusSince, lastFixAt } = position;
   if (lastFixAt === null) return <Pill {...NO_FIX_APPEARANCE} />;
-  if (isStale) return <Pill tone="warning" icon="history" label={`Was ${status}`} />;
+  if (isStale) return <StatusPill isStale status={status} />;
   return (
     <View accessible className="shrink flex-row flex-wrap items-center gap-x-2">
       <StatusPill status={status} />

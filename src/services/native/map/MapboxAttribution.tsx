@@ -1,9 +1,13 @@
+import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { useServices } from '@/services/ServicesContext';
 import { showErrorToast } from '@/utils/feedback';
+
+// Mapbox's trademark, as its mapbox-gl package ships it. Its terms require it on the map.
+const MAPBOX_LOGO = require('../../../../assets/images/mapbox-logo.png');
 
 const LINKS = [
   { label: '© Mapbox', url: 'https://www.mapbox.com/about/maps' },
@@ -20,16 +24,19 @@ export function MapboxAttribution({ bottomInset }: { bottomInset: number }): Rea
 
   return (
     <View
-      className="absolute right-2 flex-row gap-1.5 rounded-full bg-card px-2 opacity-90"
-      style={{ bottom: bottomInset + 4 }}
+      className="absolute right-2 items-end"
+      style={{ bottom: bottomInset + 4, pointerEvents: 'box-none' }}
     >
-      {LINKS.map(({ label, url }) => (
-        <Pressable key={url} role="link" hitSlop={{ top: 30 }} onPress={() => openLink(url)}>
-          <Text variant="caption" allowFontScaling={false} style={{ fontSize: 9 }}>
-            {label}
-          </Text>
-        </Pressable>
-      ))}
+      <Image accessibilityLabel="Mapbox" source={MAPBOX_LOGO} style={{ width: 88, height: 23 }} />
+      <View className="flex-row gap-1.5 rounded-full bg-card px-2 opacity-90">
+        {LINKS.map(({ label, url }) => (
+          <Pressable key={url} role="link" hitSlop={{ top: 30 }} onPress={() => openLink(url)}>
+            <Text variant="caption" allowFontScaling={false} style={{ fontSize: 9 }}>
+              {label}
+            </Text>
+          </Pressable>
+        ))}
+      </View>
     </View>
   );
 }
