@@ -45,7 +45,8 @@ export default defineConfig<PhoneOptions>({
     timezoneId: TIME_ZONE,
     hasTouch: true,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts; hinting distorts the spacing of words.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts', use: LARGE_PHONE },

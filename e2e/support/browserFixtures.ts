@@ -2,7 +2,7 @@
 import { expect, test, type ConsoleMessage } from '@playwright/test';
 
 import { getTestEnvironment } from './environment';
-import { applyTextScale, captureSettledScreen } from './screenshots';
+import { captureSettledScreen } from './screenshots';
 
 // Chromium logs these itself for a 4xx status or a lost connection, which tests cause on purpose.
 const FAILED_REQUEST_PATTERN = /^(Failed to load resource|WebSocket connection to .* failed)/;
@@ -36,7 +36,6 @@ export const browserTest = test.extend<PhoneOptions & BrowserFixtures>({
     await context.addInitScript((apiUrl) => {
       Object.assign(window, { SIDESTAND_API_URL: apiUrl });
     }, getTestEnvironment().apiUrl);
-    await applyTextScale(context);
 
     await provide(context);
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from '@dev/scripts/lib/paths';
 
@@ -9,19 +9,29 @@ const SETTLE_INTERVAL_MS = 400;
 const MAX_CAPTURE_COUNT = 3;
 
 /**
- * Imitates the phone's large text setting by multiplying the stylesheet's font sizes and line
- * heights by TEXT_SCALE. Icons have inline sizes, so they keep them, as on a phone.
+ * Runs in the page. Imitates the phone's large text setting with each text's own limit, which
+ * react-native-web drops, so the limit is read from the props in React's tree.
  */
-export async function applyTextScale(context: BrowserContext) {
-  if (TEXT_SCALE === 1) return;
-  await context.route('**/*.css', async (route) => {
-    const response = await route.fetch();
-    const body = (await response.text()).replace(
-      /(font-size|line-height):\s*([\d.]+)(px|rem)/g,
-      (_match, property, value, unit) => `${property}:${Number(value) * TEXT_SCALE}${unit}`,
-    );
-    await route.fulfill({ contentType: 'text/css', body });
-  });
+function scaleText(textScale) {
+  function getScale(element) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
+    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+      const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
+      if (allowFontScaling === false) return 1;
+      if (maxFontSizeMultiplier) return Math.min(textScale, maxFontSizeMultiplier);
+    }
+    return 1;
+  }
+
+  for (const element of document.querySelectorAll('[dir=auto], span, input')) {
+    element.unscaledStyle ??= {
+      fontSize: getComputedStyle(element).fontSize,
+      lineHeight: getComputedStyle(element).lineHeight,
+    };
+    for (const [property, value] of Object.entries(element.unscaledStyle)) {
+      if (value !== 'normal') element.style[property] = `calc(${value} * ${getScale(element)})`;
+    }
+  }
 }
 
 /** Captures until two consecutive images are equal, or MAX_CAPTURE_COUNT times: a clock ticks on. */
@@ -33,6 +43,7 @@ export async function captureSettledScreen(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
+    if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
     await page.waitForTimeout(SETTLE_INTERVAL_MS);
     const image = await page.screenshot({ path: file, animations: 'disabled' });
     if (previousImage?.equals(image)) return;
