@@ -16,8 +16,8 @@ from email_validator import validate_email
 
 from sidestand.config import Settings
 
-# For the whole exchange. It is below the app's request timeout, so that the app gets the cause.
-SEND_TIMEOUT_SECONDS = 10
+# For the whole exchange with the SMTP server.
+DEFAULT_TIMEOUT_SECONDS = 30
 
 logger = logging.getLogger(__name__)
 
@@ -37,7 +37,9 @@ class SendResult(Enum):
     UNAVAILABLE = auto()
 
 
-async def send_mail(settings: Settings, mail: Mail, now: datetime) -> SendResult:
+async def send_mail(
+    settings: Settings, mail: Mail, now: datetime, timeout_seconds: float = DEFAULT_TIMEOUT_SECONDS
+) -> SendResult:
     """Hand `mail` to the SMTP server. A failure is logged without the recipient or the body."""
     url = settings.smtp_url
     if url is None or settings.mail_from is None:
@@ -47,7 +49,7 @@ async def send_mail(settings: Settings, mail: Mail, now: datetime) -> SendResult
     recipient = address.ascii_email or address.normalized
     is_implicit_tls = url.scheme == "smtps"
     try:
-        async with asyncio.timeout(SEND_TIMEOUT_SECONDS):
+        async with asyncio.timeout(timeout_seconds):
             await aiosmtplib.send(
                 build_message(mail, settings.mail_from, recipient, now),
                 recipients=[recipient],
@@ -75,7 +77,8 @@ def build_message(mail: Mail, sender: str, recipient: str, now: datetime) -> MIM
     message = MIMEText(mail.body, "plain", "utf-8")
     message["Subject"] = Header(mail.subject, "utf-8")  # type: ignore[assignment]
     message["From"] = formataddr((sender_name, sender_address))
-    message["To"] = recipient
+    # An international address goes out as UTF-8 bytes (RFC 6532), never as an encoded word.
+    message["To"] = recipient.encode().decode("ascii", "surrogateescape")
     message["Date"] = format_datetime(now)
     message["Message-ID"] = f"<{mail.message_id}@{sender_address.rpartition('@')[2]}>"
     message["Auto-Submitted"] = "auto-generated"

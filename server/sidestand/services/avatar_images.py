@@ -5,7 +5,7 @@ from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from typing import BinaryIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from sidestand.errors import ApiError, ErrorCode
 
@@ -15,6 +15,16 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 MAX_SIDE_PIXELS = 8192
 # A JPEG is decoded at a fraction of its size. Other formats take 4 bytes for each pixel.
 MAX_DECODED_PIXELS = 4096 * 4096
+
+TRANSPOSITION_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # One image at a time bounds a worker's memory.
 IMAGE_EXECUTOR = ThreadPoolExecutor(1, thread_name_prefix="avatar-image")
@@ -50,11 +60,20 @@ def decode_square(file: BinaryIO) -> Image.Image:
         image.draft("RGB", AVATAR_SIZE)
         if longest_side > MAX_SIDE_PIXELS or image.width * image.height > MAX_DECODED_PIXELS:
             raise build_dimensions_error()
-        upright = ImageOps.exif_transpose(image)
-    if upright.mode == "I;16":
         # Converting 16-bit grey clips its values instead of scaling them.
-        upright = upright.point(lambda value: value / 257)
-    return ImageOps.fit(upright.convert("RGBA"), AVATAR_SIZE, Image.Resampling.LANCZOS)
+        scaled = image.point(lambda value: value / 257) if image.mode == "I;16" else image
+        square = ImageOps.fit(scaled.convert("RGBA"), AVATAR_SIZE, Image.Resampling.LANCZOS)
+        transposition = find_transposition(image)
+    return square if transposition is None else square.transpose(transposition)
+
+
+def find_transposition(image: Image.Image) -> Image.Transpose | None:
+    """Read the EXIF orientation alone: ImageOps.exif_transpose fails on any malformed tag."""
+    try:
+        return TRANSPOSITION_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
+    # Pillow raises many types for damaged EXIF data, which leaves the pixels usable.
+    except Exception:
+        return None
 
 
 def build_dimensions_error() -> ApiError:

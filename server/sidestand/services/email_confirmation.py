@@ -24,6 +24,9 @@ CODES_PER_IP = RateLimit("confirmation_codes_per_ip", 60, timedelta(hours=1))
 CODES_PER_ACCOUNT = RateLimit("confirmation_codes_per_account", 5, timedelta(hours=1))
 CODES_PER_ADDRESS = RateLimit("confirmation_codes_per_address", 10, timedelta(hours=1))
 
+# Below the app's request timeout of 8 s, so that the app can name the cause.
+SEND_TIMEOUT_SECONDS = 7
+
 
 async def send_confirmation_code(
     session: AsyncSession,
@@ -50,7 +53,8 @@ async def send_confirmation_code(
         raise build_email_taken_error()
 
     code = email_codes.generate_code()
-    if await send_mail(settings, build_confirmation_mail(email, code), now) is not SendResult.SENT:
+    mail = build_confirmation_mail(email, code)
+    if await send_mail(settings, mail, now, SEND_TIMEOUT_SECONDS) is not SendResult.SENT:
         await refund_attempt(session, mail_subjects)
         await session.commit()
         raise ApiError(ErrorCode.MAIL_UNAVAILABLE, "The SMTP server did not accept the mail")
