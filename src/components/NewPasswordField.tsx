@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import type { Path } from 'react-hook-form';
+import type { Control, Path } from 'react-hook-form';
 
-import { FormField } from '@/components/FormField';
-import type { ApiForm } from '@/hooks/useApiForm';
 import { PASSWORD_MIN_LENGTH } from '@/utils/fieldSchemas';
+
+import { FormField } from './FormField';
 
 /** The last field of a form that sets a password. */
 export function NewPasswordField<Values extends { newPassword: string }>({
   form,
 }: {
-  form: ApiForm<Values>;
+  form: { control: Control<Values, unknown, Values>; submitForm: () => void };
 }): ReactElement {
   return (
     <FormField

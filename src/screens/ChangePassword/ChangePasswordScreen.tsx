@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/api/api';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormIntroduction } from '@/components/FormIntroduction';
 import { FormNotice } from '@/components/FormNotice';
 import { NewPasswordField } from '@/components/NewPasswordField';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import type { ScreenProps } from '@/navigation/types';
 import { showSuccessToast } from '@/utils/feedback';
@@ -33,21 +33,14 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
 
   return (
     <ScrollScreen
-      title="Change password"
+      title="Password"
       onBack={navigation.goBack}
-      footer={
-        <Button
-          label="Save password"
-          isDisabled={!form.isOnline}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<SubmitButton label="Save password" form={form} />}
     >
       <FormIntroduction
         icon="shield-key-outline"
-        heading="This phone stays signed in"
-        message="Your other phones are signed out, and get no alerts until you sign in on them again."
+        heading="Change your password"
+        message="Your other phones will be signed out, and get no alerts until you sign in on them again."
       />
       <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
       <FormField

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { Button } from '@/components/Button';
 import { FormIntroduction } from '@/components/FormIntroduction';
 import { FormNotice } from '@/components/FormNotice';
 import { IdentifierField } from '@/components/IdentifierField';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { identifierSchema } from '@/utils/fieldSchemas';
 
@@ -39,14 +39,7 @@ export function IdentifierStep({
     <ScrollScreen
       title="Forgot password"
       onBack={onBack}
-      footer={
-        <Button
-          label="Send code"
-          isDisabled={!form.isOnline}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<SubmitButton label="Send code" form={form} />}
     >
       <FormIntroduction
         icon="key-outline"

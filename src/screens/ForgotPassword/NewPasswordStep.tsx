@@ -9,6 +9,7 @@ import { FormIntroduction } from '@/components/FormIntroduction';
 import { FormNotice } from '@/components/FormNotice';
 import { NewPasswordField } from '@/components/NewPasswordField';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/sessionThunks';
@@ -62,12 +63,7 @@ export function NewPasswordStep({ identifier, onBack }: NewPasswordStepProps): R
       onBack={onBack}
       footer={
         <>
-          <Button
-            label="Save and sign in"
-            isDisabled={!form.isOnline}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitButton label="Save and sign in" form={form} />
           <Button
             variant="plain"
             label="Send a new code"

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/api/api';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
 import { ModalSheet } from '@/components/ModalSheet';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { playSuccessHaptic } from '@/utils/feedback';
 import { countCharacters, DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/utils/fieldSchemas';
@@ -44,12 +44,7 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <Button
-        label="Save"
-        isDisabled={!form.isOnline}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton label="Save" form={form} />
     </ModalSheet>
   );
 }

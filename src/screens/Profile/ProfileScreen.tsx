@@ -43,7 +43,8 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
 
   return (
     <View className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
-      <ScrollView bounces={false} className="bg-page">
+      {/* Otherwise it takes the first tap on a sheet, its descendant, to close the keyboard. */}
+      <ScrollView keyboardShouldPersistTaps="handled" bounces={false} className="bg-page">
         <View className="items-center rounded-b-sheet bg-brand px-gutter pb-6 pt-4">
           {user ? <ProfileHeader user={user} /> : <HeaderPlaceholder isLoading={isFetching} />}
         </View>
