@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { api } from '@/api/api';
 import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
@@ -51,12 +52,10 @@ export function ProfileScreen({ navigation }: TabScreenProps<'Profile'>): ReactE
         <View className="gap-4 px-gutter pb-6 pt-4">
           {!isOnline && <OfflineBanner />}
           {isOnline && !user && !isFetching && (
-            <Banner
-              tone="danger"
-              icon="cloud-alert"
-              message="Couldn’t load your profile."
-              action={{ label: 'Try again', onPress: refetch }}
-            />
+            <>
+              <Banner tone="danger" icon="cloud-alert" message="Couldn’t load your profile." />
+              <Button icon="refresh" label="Try again" onPress={refetch} />
+            </>
           )}
           {(user || isFetching) && <AlertDeliveryCard />}
           <Card title="Account">
