@@ -17,7 +17,7 @@ test('notifications', async ({ page, openApp, bindTracker, captureScreen }) => {
 test('alert setup on Android', async ({ page, openApp, captureScreen }) => {
   await setAlertStatus(page, { permission: 'requestable', backgroundMode: 'batteryRestricted' });
   await openApp();
-  await expect(page.getByText('Alerts can’t reach you')).toBeVisible();
+  await expect(page.getByText('Alerts are off')).toBeVisible();
   await captureScreen('alerts-home-warning');
 
   await page.getByRole('button', { name: 'Set up' }).click();

@@ -11,8 +11,8 @@ function arrangeApp(status, isEmailConfirmed = false) {
 }
 
 it.each([
-  [{ permission: 'requestable' }, 'Alerts can’t reach you'],
-  [{ permission: 'blocked' }, 'Alerts can’t reach you'],
+  [{ permission: 'requestable' }, 'Alerts are off'],
+  [{ permission: 'blocked' }, 'Alerts are off'],
   [{ permission: 'muted' }, 'Alerts are silent'],
   [{ backgroundMode: 'unavailable' }, 'Alerts need the app open'],
   [{ backgroundMode: 'batteryRestricted' }, 'Alerts may be late'],
@@ -33,7 +33,7 @@ it('does not count a confirmed address when the server sends no mail', async () 
   const app = arrangeApp({ permission: 'blocked' }, true);
   app.api.state.serverConfig.isMailEnabled = false;
   await renderApp(app);
-  expect(screen.getByText('Alerts can’t reach you')).toBeOnTheScreen();
+  expect(screen.getByText('Alerts are off')).toBeOnTheScreen();
 });
 
 it('goes away on return from the system settings', async () => {
@@ -42,5 +42,5 @@ it('goes away on return from the system settings', async () => {
   await setAppState('background');
   app.services.alertSettings.status.permission = 'granted';
   await setAppState('active');
-  expect(screen.queryByText('Alerts can’t reach you')).toBeNull();
+  expect(screen.queryByText('Alerts are off')).toBeNull();
 });

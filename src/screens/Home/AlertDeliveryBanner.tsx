@@ -7,7 +7,7 @@ import { canDisplayNotifications } from '@/services/push/pushServices';
 
 function getDeliveryWarning(delivery: AlertDelivery): string | null {
   if (delivery.emailBackup === 'on') return null;
-  if (!canDisplayNotifications(delivery)) return 'Alerts can’t reach you';
+  if (!canDisplayNotifications(delivery)) return 'Alerts are off';
   if (delivery.permission === 'muted') return 'Alerts are silent';
   if (delivery.backgroundMode === 'unavailable') return 'Alerts need the app open';
   return delivery.backgroundMode === 'batteryRestricted' ? 'Alerts may be late' : null;
