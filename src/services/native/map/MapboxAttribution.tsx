@@ -31,7 +31,7 @@ export function MapboxAttribution({ bottomInset }: { bottomInset: number }): Rea
       <View className="flex-row gap-1.5 rounded-full bg-card px-2 opacity-90">
         {LINKS.map(({ label, url }) => (
           <Pressable key={url} role="link" hitSlop={{ top: 30 }} onPress={() => openLink(url)}>
-            <Text variant="caption" allowFontScaling={false} style={{ fontSize: 9 }}>
+            <Text variant="caption" allowFontScaling={false} style={{ fontSize: 11 }}>
               {label}
             </Text>
           </Pressable>

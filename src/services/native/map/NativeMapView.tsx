@@ -1,16 +1,17 @@
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { UrlTile, type Region } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
-import { shallowEqual } from 'react-redux';
+import MapView, { UrlTile } from 'react-native-maps';
 
 import type { MapViewProps } from '@/services/map';
-import { CAMERA_DURATION_MS, type MapSize } from '@/utils/mapCamera';
+import type { MapSize } from '@/utils/mapCamera';
 
 import { getFocusRegion } from './getFocusRegion';
 import { MapboxAttribution } from './MapboxAttribution';
 import { OverlayPortalContext, useOverlayList } from './OverlayPortal';
+import { useRegionFraming } from './useRegionFraming';
 
+/** Shown without a focus, so that the previous subject's street does not stay on screen. */
+const WORLD_REGION = { latitude: 20, longitude: 0, latitudeDelta: 100, longitudeDelta: 140 };
 const TILE_URL = 'https://api.mapbox.com/styles/v1/mapbox/streets-v12/tiles/256/{z}/{x}/{y}@2x';
 
 /** Without `mapboxToken`, the platform's own base map shows. */
@@ -23,9 +24,6 @@ export function NativeMapView({
   children,
 }: MapViewProps & { mapboxToken: string | undefined }): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const framedRegion = useRef<Region | null>(null);
-  const hasFramed = useRef(false);
-  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   const [size, setSize] = useState<MapSize | null>(null);
   const [overlays, setOverlay] = useOverlayList();
@@ -34,17 +32,10 @@ export function NativeMapView({
   const region = useMemo(() => {
     const visibleHeight = size ? size.height - top - bottom : 0;
     if (!size || visibleHeight <= 0) return null;
-    return getFocusRegion(focus, { width: size.width, height: visibleHeight });
+    return getFocusRegion(focus, { width: size.width, height: visibleHeight }) ?? WORLD_REGION;
   }, [focus, size, top, bottom]);
 
-  useEffect(() => {
-    if (!isFollowing) framedRegion.current = null;
-    if (!isReady || !isFollowing || !region || shallowEqual(region, framedRegion.current)) return;
-    const shouldAnimate = hasFramed.current && !isMotionReduced;
-    mapRef.current?.animateToRegion(region, shouldAnimate ? CAMERA_DURATION_MS : 0);
-    framedRegion.current = region;
-    hasFramed.current = true;
-  }, [isReady, isFollowing, region, isMotionReduced]);
+  useRegionFraming(mapRef, isReady ? region : null, isFollowing);
 
   return (
     <View

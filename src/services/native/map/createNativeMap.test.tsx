@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { PixelRatio, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -29,9 +30,12 @@ jest.mock('react-native-maps', () => {
   };
 });
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
+
 // The icon font loads asynchronously, outside act.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 
+const TWO_FRAMES_MS = 40;
 const BIKE = { lat: 52.04, lng: -0.76 };
 const MOVED_BIKE = { lat: 52.05, lng: -0.76 };
 
@@ -65,12 +69,27 @@ function renderMap({ mapboxToken = 'pk.test', ...initialProps } = {}) {
   render(buildMap(initialProps));
   fireEvent(screen.root, 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
   act(() => getHost('MapView').props.onMapReady());
-  advanceTime(20);
+  advanceTime(TWO_FRAMES_MS);
   const updateMap = (props) => screen.rerender(buildMap({ ...initialProps, ...props }));
   return { updateMap, onPan, externalApps };
 }
 
-beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
+beforeEach(() => {
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+  jest.mocked(useIsFocused).mockReturnValue(true);
+});
+
+it('creates the map again when an Android screen regains focus', () => {
+  const { updateMap } = renderMap();
+
+  jest.mocked(useIsFocused).mockReturnValue(false);
+  updateMap();
+  jest.mocked(useIsFocused).mockReturnValue(true);
+  updateMap();
+
+  const isAwaitingMapReady = getHost('MapView').props.mapPadding === undefined;
+  expect(isAwaitingMapReady).toBe(Platform.OS === 'android');
+});
 
 describe('tiles', () => {
   it('replaces the base map with Mapbox streets', () => {
@@ -118,6 +137,7 @@ describe('camera', () => {
     jest.mocked(useReducedMotion).mockReturnValue(testCase.isMotionReduced);
 
     renderMap().updateMap({ bike: MOVED_BIKE });
+    advanceTime(TWO_FRAMES_MS);
 
     expect(mockAnimateToRegion).toHaveBeenLastCalledWith(
       expect.objectContaining({ latitude: expect.closeTo(52.05, 5) }),
@@ -130,8 +150,25 @@ describe('camera', () => {
     ['a new focus after a pan', { bike: MOVED_BIKE, isFollowing: false }],
   ])('stays still for %s', (_name, props) => {
     renderMap().updateMap(props);
+    advanceTime(TWO_FRAMES_MS);
 
     expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('moves only after a new padding has reached the map', () => {
+    renderMap().updateMap({ bike: MOVED_BIKE, insets: { top: 100, bottom: 320 } });
+    expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+
+    advanceTime(TWO_FRAMES_MS);
+
+    expect(mockAnimateToRegion).toHaveBeenCalledTimes(2);
+  });
+
+  it('leaves the previous subject when there is no focus', () => {
+    renderMap().updateMap({ focus: [] });
+    advanceTime(TWO_FRAMES_MS);
+
+    expect(mockAnimateToRegion.mock.lastCall[0].longitudeDelta).toBeGreaterThan(90);
   });
 
   it('returns to an unchanged focus when following resumes', () => {
@@ -139,6 +176,7 @@ describe('camera', () => {
 
     updateMap({ isFollowing: false });
     updateMap({ isFollowing: true });
+    advanceTime(TWO_FRAMES_MS);
 
     expect(mockAnimateToRegion).toHaveBeenCalledTimes(2);
   });

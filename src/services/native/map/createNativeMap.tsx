@@ -3,10 +3,13 @@ import type { MapService } from '@/services/map';
 import { NativeMapView } from './NativeMapView';
 import { OverlayPortal } from './OverlayPortal';
 import { NativeCircle, NativeMarker, NativePolyline } from './overlays';
+import { useMapKey } from './useMapKey';
 
 export function createNativeMap(mapboxToken: string | undefined): MapService {
   return {
-    MapView: (props) => <NativeMapView {...props} mapboxToken={mapboxToken} />,
+    MapView: function MapView(props) {
+      return <NativeMapView key={useMapKey()} {...props} mapboxToken={mapboxToken} />;
+    },
     Marker: (props) => (
       <OverlayPortal>
         <NativeMarker {...props} />

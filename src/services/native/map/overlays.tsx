@@ -1,11 +1,16 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
-import { PixelRatio, Platform, View } from 'react-native';
+import { PixelRatio, Platform, View, type ViewStyle } from 'react-native';
 import { Circle, Marker, Polyline, type LatLng, type MapMarker } from 'react-native-maps';
 
 import { useEasedValue } from '@/components/map/useEasedValue';
 import type { MapCircleProps, MapMarkerProps, MapPolylineProps } from '@/services/map';
 import { interpolateCoordinate, type Coordinate } from '@/utils/geodesy';
 
+// Fabric sorts siblings by zIndex unless they are static, which would insert one overlay before
+// another; see useOverlayList. The map still stacks them by zIndex.
+const UNSORTED_STYLE = Platform.select<ViewStyle>({
+  android: { position: 'static', alignSelf: 'flex-start' },
+});
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toLatLng({ lat, lng }: Coordinate): LatLng {
@@ -37,6 +42,7 @@ export function NativeMarker({
       coordinate={toLatLng(coordinate)}
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
+      style={UNSORTED_STYLE}
       accessibilityLabel={accessibilityLabel}
     >
       {/* Android sizes the bitmap from the first native child, so this view must not be flattened. */}
@@ -85,6 +91,7 @@ export function NativePolyline({
       lineJoin="round"
       lineDashPattern={isDotted ? getDotPattern(width) : undefined}
       zIndex={zIndex}
+      style={UNSORTED_STYLE}
     />
   );
 }
