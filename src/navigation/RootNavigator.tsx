@@ -14,6 +14,7 @@ import { DeviceSettingsScreen } from '@/screens/DeviceSettings/DeviceSettingsScr
 import { FindVehicleScreen } from '@/screens/FindVehicle/FindVehicleScreen';
 import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
 import { HistoryTrackScreen } from '@/screens/HistoryTrack/HistoryTrackScreen';
+import { SessionErrorScreen } from '@/screens/SessionError/SessionErrorScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
 import { useAppSelector } from '@/store/hooks';
@@ -39,7 +40,10 @@ export function RootNavigator(): ReactElement | null {
       onReady={hideSplashScreen}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {sessionStatus === 'signedIn' ? (
+        {sessionStatus === 'restoreFailed' && (
+          <Stack.Screen name="SessionError" component={SessionErrorScreen} />
+        )}
+        {sessionStatus === 'signedIn' && (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
@@ -52,7 +56,8 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
             <Stack.Screen name="About" component={AboutScreen} />
           </>
-        ) : (
+        )}
+        {sessionStatus === 'signedOut' && (
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignUp" component={SignUpScreen} />

@@ -9,6 +9,7 @@ export type TabParamList = {
 };
 
 export type StackParamList = {
+  SessionError: undefined;
   SignIn: undefined;
   SignUp: undefined;
   ForgotPassword: { identifier: string };

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { sessionEnded } from '@/api/baseApi';
 
 interface SessionState {
-  status: 'restoring' | 'signedOut' | 'signedIn';
+  status: 'restoring' | 'restoreFailed' | 'signedOut' | 'signedIn';
   /** Held in memory here and in the secure store; never written to the cache storage. */
   token: string | null;
   /** True from a sign-in on this launch until the device list has been checked. */
@@ -26,6 +26,9 @@ export const sessionSlice = createSlice({
       token: payload.token,
       isNewSignIn: true,
     }),
+    sessionRestoreFailed: (state) => {
+      state.status = 'restoreFailed';
+    },
     newSignInHandled: (state) => {
       state.isNewSignIn = false;
     },
@@ -35,4 +38,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { sessionRestored, sessionStarted, newSignInHandled } = sessionSlice.actions;
+export const { sessionRestored, sessionRestoreFailed, sessionStarted, newSignInHandled } =
+  sessionSlice.actions;

@@ -4,13 +4,16 @@ import type { AuthResponse } from '@/api/generated';
 
 import { userReceived } from './accountSlice';
 import type { AppThunk } from './hooks';
-import { sessionRestored, sessionStarted } from './sessionSlice';
+import { sessionRestored, sessionRestoreFailed, sessionStarted } from './sessionSlice';
 
 export function restoreSession(): AppThunk {
   return async (dispatch, _getState, { tokenStorage }) => {
-    // A keystore that cannot be read leaves signing in again as the only way forward.
-    const token = await tokenStorage.loadToken().catch(() => null);
-    dispatch(token === null ? sessionEnded() : sessionRestored(token));
+    // A failed read may be temporary, so it must not end the session and with it the alerts.
+    const action = await tokenStorage.loadToken().then(
+      (token) => (token === null ? sessionEnded() : sessionRestored(token)),
+      () => sessionRestoreFailed(),
+    );
+    dispatch(action);
   };
 }
 
