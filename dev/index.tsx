@@ -1,4 +1,5 @@
 import '../global.css';
+import './preview/preview.css';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';

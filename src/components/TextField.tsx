@@ -49,7 +49,7 @@ export function TextField({
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
           secureTextEntry={isPassword && !isRevealed}
-          className="min-w-0 flex-1 self-stretch py-3 pr-2 font-medium text-[16px] text-ink outline-none"
+          className="min-w-0 flex-1 self-stretch py-3 pr-2 font-medium text-[16px] text-ink"
           onFocus={() => setIsFocused(true)}
           onBlur={(event) => {
             setIsFocused(false);

@@ -3,3 +3,9 @@ export const DEVICE_STATUS_APPEARANCE = {
   parked: { label: 'Parked', icon: 'parking', tone: 'info' },
   offline: { label: 'Offline', icon: 'signal-off', tone: 'neutral' },
 } as const;
+
+export const NO_FIX_APPEARANCE = {
+  tone: 'warning',
+  icon: 'satellite-variant',
+  label: 'No fix yet',
+} as const;

@@ -26,7 +26,9 @@ def create_database(template_url=None):
     name = f"sidestand_test_{uuid4().hex}"
     template_name = make_url(template_url).database if template_url else "template0"
     run_admin_statement(
-        SQL("CREATE DATABASE {} TEMPLATE {}").format(Identifier(name), Identifier(template_name))
+        SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'").format(
+            Identifier(name), Identifier(template_name)
+        )
     )
     try:
         yield make_url(ADMIN_URL).set(database=name).render_as_string(hide_password=False)

@@ -12,10 +12,9 @@ import { Pill } from '@/components/Pill';
 import { Skeleton } from '@/components/Skeleton';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { NO_FIX_APPEARANCE } from '@/constants/deviceStatus';
 import { deviceSelected } from '@/store/devicesSlice';
 import { useAppDispatch } from '@/store/hooks';
-
-import { NO_FIX_APPEARANCE } from './StatusCard';
 
 type RefreshState = 'loading' | 'failed' | 'loaded';
 
@@ -28,12 +27,12 @@ function useDeviceRefresh(): RefreshState {
   return isSuccess ? 'loaded' : 'loading';
 }
 
-interface DeviceStatusProps {
+interface DeviceStatusPillProps {
   device: Device;
   refreshState: RefreshState;
 }
 
-function DeviceStatus({ device, refreshState }: DeviceStatusProps): ReactElement {
+function DeviceStatusPill({ device, refreshState }: DeviceStatusPillProps): ReactElement {
   if (device.isExpired) return <Pill tone="danger" icon="calendar-remove" label="Expired" />;
   if (refreshState === 'loading') return <Skeleton className="h-[31px] w-24 rounded-full" />;
   if (refreshState === 'failed') {
@@ -78,7 +77,7 @@ export function DeviceSwitcherSheet({
               <View className="flex-1 gap-0.5">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                   <Text variant="strong">{device.nickname}</Text>
-                  <DeviceStatus device={device} refreshState={refreshState} />
+                  <DeviceStatusPill device={device} refreshState={refreshState} />
                 </View>
                 {device.address !== null && (
                   <Text variant="caption" color="muted" numberOfLines={1}>

@@ -5,6 +5,7 @@ import type { Device, DevicePosition } from '@/api/generated';
 import { Pill } from '@/components/Pill';
 import { StatusPill } from '@/components/StatusPill';
 import { Text } from '@/components/Text';
+import { NO_FIX_APPEARANCE } from '@/constants/deviceStatus';
 import { useServerNow } from '@/hooks/useServerNow';
 import type { PositionSnapshot } from '@/store/positionsSlice';
 import { formatAge, formatDuration } from '@/utils/formatTime';
@@ -13,12 +14,6 @@ import { formatCoordinate, getCoordinate } from '@/utils/geodesy';
 import { AccDisarmLabel } from './AccDisarmLabel';
 import { DeviceMetrics } from './DeviceMetrics';
 import { formatServerTime } from './formatServerTime';
-
-export const NO_FIX_APPEARANCE = {
-  tone: 'warning',
-  icon: 'satellite-variant',
-  label: 'No fix yet',
-} as const;
 
 function getSecondsSince(instant: string, serverNowMs: number): number {
   return (serverNowMs - Date.parse(instant)) / 1_000;
