@@ -105,7 +105,8 @@ export class PhoneLocationStandIn implements PhoneLocation {
   }
 
   private async waitForStart(): Promise<void> {
-    if (this.startDelayMs > 0) await new Promise((done) => setTimeout(done, this.startDelayMs));
+    if (this.startDelayMs > 0)
+      await new Promise((resolve) => setTimeout(resolve, this.startDelayMs));
   }
 }
 

@@ -8,7 +8,7 @@ import type { PositionSnapshot } from '@/store/positionsSlice';
 import { useDevice } from './useDevice';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenActive } from './useIsScreenActive';
-import { useSnapshotAge } from './useServerNow';
+import { useElapsedTime } from './useServerNow';
 
 const POLL_INTERVAL_MS = 10_000;
 const BACKOFF_INTERVAL_MS = 30_000;
@@ -57,7 +57,7 @@ export function usePositionPolling(imei: string): PolledPosition {
   const isOnline = useIsOnline();
   const isExpired = useDevice(imei)?.isExpired ?? false;
   const snapshot = useAppSelector((state) => state.positions[imei]);
-  const snapshotAgeMs = useSnapshotAge(snapshot);
+  const snapshotAgeMs = useElapsedTime(snapshot?.receivedAtMs);
   const [pollResult, setPollResult] = useState<PollResult | null>(null);
   const [refreshCount, setRefreshCount] = useState(0);
 

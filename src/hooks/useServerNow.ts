@@ -6,10 +6,9 @@ import { useIsScreenActive } from './useIsScreenActive';
 
 const TICK_INTERVAL_MS = 1_000;
 
-/** Returns the milliseconds since `snapshot` arrived, ticking each second, or 0 without one. */
-export function useSnapshotAge(snapshot: PositionSnapshot | undefined): number {
+/** Returns the milliseconds since `receivedAtMs`, ticking each second, or 0 without it. */
+export function useElapsedTime(receivedAtMs: number | undefined): number {
   const isScreenActive = useIsScreenActive();
-  const receivedAtMs = snapshot?.receivedAtMs;
   const [tick, setTick] = useState({ receivedAtMs, ageMs: 0 });
 
   // A layout effect, so that an old snapshot is never painted with an age of 0.
@@ -28,7 +27,12 @@ export function useSnapshotAge(snapshot: PositionSnapshot | undefined): number {
   return tick.receivedAtMs === receivedAtMs ? tick.ageMs : 0;
 }
 
-/** Returns the server's time in epoch milliseconds, ticking each second whatever the phone's clock says. */
-export function useServerNow(snapshot: PositionSnapshot): number {
-  return Date.parse(snapshot.position.serverTime) + useSnapshotAge(snapshot);
+/**
+ * Returns the server's time in epoch milliseconds, ticking each second whatever the phone's clock
+ * says. Before the first reply, the phone's clock is all there is.
+ */
+export function useServerNow(snapshot: PositionSnapshot | undefined): number {
+  const [mountedAtMs] = useState(Date.now);
+  const elapsedMs = useElapsedTime(snapshot?.receivedAtMs ?? mountedAtMs);
+  return (snapshot ? Date.parse(snapshot.position.serverTime) : mountedAtMs) + elapsedMs;
 }

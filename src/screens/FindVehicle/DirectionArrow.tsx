@@ -4,17 +4,25 @@ import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-rea
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { tones, type Tone } from '@/constants/theme';
 import { getAngleDifference } from '@/utils/geodesy';
 
 import { formatCompassDirection, formatRelativeDirection } from './formatRoute';
+import { SummaryCircle } from './SummaryRow';
 import { useCompassHeading } from './useCompassHeading';
 
 /** Smaller changes are compass noise. */
 const MIN_ROTATION_DEGREES = 5;
 const ROTATION_TIMING = { duration: 350, easing: Easing.out(Easing.quad) };
 
+interface DirectionArrowProps {
+  bearingDegrees: number;
+  /** Replaces the brand's colours. */
+  tone?: Tone;
+}
+
 /** Points at the bike as the phone turns. Without a compass it is north-up, and marked "N". */
-export function DirectionArrow({ bearingDegrees }: { bearingDegrees: number }): ReactElement {
+export function DirectionArrow({ bearingDegrees, tone }: DirectionArrowProps): ReactElement {
   const headingDegrees = useCompassHeading();
   const angleDegrees = bearingDegrees - (headingDegrees ?? 0);
 
@@ -34,14 +42,14 @@ export function DirectionArrow({ bearingDegrees }: { bearingDegrees: number }): 
       : formatRelativeDirection(rotationDegrees);
 
   return (
-    <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-brand">
+    <SummaryCircle color={tone ? tones[tone].tint : 'brand'}>
       <Animated.View
         accessible
         role="img"
         aria-label={`Your vehicle is ${direction}`}
         style={rotationStyle}
       >
-        <Icon name="navigation" size={38} />
+        <Icon name="navigation" size={38} color={tone && tones[tone].text} />
       </Animated.View>
       {headingDegrees === null && (
         <View
@@ -53,6 +61,6 @@ export function DirectionArrow({ bearingDegrees }: { bearingDegrees: number }): 
           </Text>
         </View>
       )}
-    </View>
+    </SummaryCircle>
   );
 }

@@ -17,6 +17,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { SCREEN_TITLE } from './FindVehicleMap';
 import { GuidanceView } from './GuidanceView';
 import { LoadingView } from './LoadingView';
+import { useLocationAccess } from './useLocationAccess';
 import { useVehicleTarget } from './useVehicleTarget';
 
 function MessagePage({ children }: { children: ReactNode }): ReactElement {
@@ -42,6 +43,7 @@ function DeviceView({ device }: { device: Device }): ReactElement {
   // Polling continues after expiry, so that a renewal restores the screen.
   const { snapshot, isReconnecting, isStale, error, refresh } = usePositionPolling(device.imei);
   const target = useVehicleTarget(device, snapshot, isStale);
+  const locationAccess = useLocationAccess({ isEnabled: !device.isExpired });
   const renewService = useRenewService();
 
   if (hasErrorCode(error, 'device_not_found')) return <DeviceGonePage />;
@@ -53,7 +55,14 @@ function DeviceView({ device }: { device: Device }): ReactElement {
     );
   }
   if (target) {
-    return <GuidanceView device={device} target={target} isReconnecting={isReconnecting} />;
+    return (
+      <GuidanceView
+        device={device}
+        target={target}
+        isReconnecting={isReconnecting}
+        locationAccess={locationAccess}
+      />
+    );
   }
   if (error !== undefined) {
     return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Device } from '@/api/generated';
 import { Banner } from '@/components/Banner';
 import { DeviceMarker } from '@/components/map/DeviceMarker';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 
 import { FindVehicleMap } from './FindVehicleMap';
 import { LocationActions } from './LocationActions';
@@ -11,7 +12,7 @@ import { RouteOverlay } from './RouteOverlay';
 import { RouteSummary } from './RouteSummary';
 import { TargetBanner } from './TargetBanner';
 import { useArrival } from './useArrival';
-import { useLocationAccess } from './useLocationAccess';
+import type { LocationAccessControls } from './useLocationAccess';
 import { usePhonePosition } from './usePhonePosition';
 import type { VehicleTarget } from './useVehicleTarget';
 import { VehicleActions } from './VehicleActions';
@@ -21,34 +22,61 @@ interface GuidanceViewProps {
   device: Device;
   target: VehicleTarget;
   isReconnecting: boolean;
+  locationAccess: LocationAccessControls;
 }
 
 /** The only component that uses the phone's location, mounted once there is a position to go to. */
-export function GuidanceView({ device, target, isReconnecting }: GuidanceViewProps): ReactElement {
-  const { access, requestAccess, openSettings } = useLocationAccess();
-  const { position: phone, hasTimedOut, retry } = usePhonePosition(access);
-  const arrival = useArrival(phone, target);
+export function GuidanceView({
+  device,
+  target,
+  isReconnecting,
+  locationAccess,
+}: GuidanceViewProps): ReactElement {
+  const { access, requestAccess, openSettings } = locationAccess;
+  const { phonePosition, hasTimedOut, restartTracking } = usePhonePosition(access);
+  const arrival = useArrival(phonePosition, target);
   const noRouteReason = getNoRouteReason(access, hasTimedOut);
+  // In a short window the sheet scrolls, so its buttons come first or are pinned below it.
+  const isCompact = useIsShortWindow();
+
+  const locationActions = !phonePosition && (
+    <LocationActions
+      reason={noRouteReason}
+      onRequestAccess={requestAccess}
+      onOpenSettings={openSettings}
+      onRetry={restartTracking}
+    />
+  );
+  const vehicleActions = (
+    <VehicleActions
+      nickname={device.nickname}
+      target={target}
+      isPrimary={phonePosition !== null || noRouteReason === 'waiting'}
+    />
+  );
 
   return (
     <FindVehicleMap
-      focus={phone ? [phone.coordinate, target.coordinate] : [target.coordinate]}
+      footer={isCompact && vehicleActions}
+      focus={phonePosition ? [phonePosition.coordinate, target.coordinate] : [target.coordinate]}
       banners={<TargetBanner target={target} isReconnecting={isReconnecting} />}
       mapContent={
         <>
-          {phone && <RouteOverlay phone={phone} destination={target.coordinate} />}
+          {phonePosition && (
+            <RouteOverlay phonePosition={phonePosition} destination={target.coordinate} />
+          )}
           <DeviceMarker
             device={device}
             coordinate={target.coordinate}
             status={target.status}
-            isStale={target.isStale}
+            isStale={target.isStatusStale}
             heading={target.heading}
           />
         </>
       }
     >
-      {phone ? (
-        <RouteSummary phone={phone} target={target} arrival={arrival} />
+      {phonePosition ? (
+        <RouteSummary phonePosition={phonePosition} target={target} arrival={arrival} />
       ) : (
         <LocationStatus reason={noRouteReason} />
       )}
@@ -60,28 +88,18 @@ export function GuidanceView({ device, target, isReconnecting }: GuidanceViewPro
           action={{ label: 'Settings', onPress: openSettings }}
         />
       )}
-      {phone?.quality === 'stale' && (
+      {phonePosition?.quality === 'stale' && (
         <Banner
           tone="warning"
           icon="crosshairs-question"
           message="No GPS signal. Using your last location."
-          action={{ label: 'Retry', onPress: retry }}
+          action={{ label: 'Retry', onPress: restartTracking }}
         />
       )}
+      {isCompact && locationActions}
       <VehicleRow device={device} target={target} />
-      {!phone && (
-        <LocationActions
-          reason={noRouteReason}
-          onRequestAccess={requestAccess}
-          onOpenSettings={openSettings}
-          onRetry={retry}
-        />
-      )}
-      <VehicleActions
-        nickname={device.nickname}
-        target={target}
-        isPrimary={phone !== null || noRouteReason === 'waiting'}
-      />
+      {!isCompact && locationActions}
+      {!isCompact && vehicleActions}
     </FindVehicleMap>
   );
 }

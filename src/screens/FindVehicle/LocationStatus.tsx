@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, Platform, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, ActivityIndicator, Platform } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
 
-import { SummaryRow } from './SummaryRow';
+import { SummaryCircle, SummaryRow } from './SummaryRow';
 import type { AccessState } from './useLocationAccess';
 
 /** The reasons for which there is no route. */
@@ -34,9 +34,9 @@ const CONTENT: Record<NoRouteReason, { graphic: ReactElement; title: string; cap
   },
   waiting: {
     graphic: (
-      <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-brandTint">
+      <SummaryCircle color="brandTint">
         <ActivityIndicator aria-hidden color={colors.ink} />
-      </View>
+      </SummaryCircle>
     ),
     title: 'Finding your location…',
     caption: 'This can take a few seconds.',
@@ -56,9 +56,16 @@ export function getNoRouteReason(access: AccessState, hasTimedOut: boolean): NoR
 
 export function LocationStatus({ reason }: { reason: NoRouteReason }): ReactElement {
   const { graphic, title, caption } = CONTENT[reason];
+
+  // A live region would reach only Android's screen reader.
+  useEffect(() => {
+    if (reason !== 'waiting' && reason !== 'asking')
+      AccessibilityInfo.announceForAccessibility(title);
+  }, [reason, title]);
+
   return (
     <SummaryRow graphic={graphic} caption={caption}>
-      <Text role="heading" aria-live="polite" variant="strong">
+      <Text role="heading" variant="strong">
         {title}
       </Text>
     </SummaryRow>

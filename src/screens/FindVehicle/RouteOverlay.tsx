@@ -10,14 +10,14 @@ import type { PhonePosition } from './usePhonePosition';
 const CIRCLE_ALPHA_HEX = '24';
 
 interface RouteOverlayProps {
-  phone: PhonePosition;
+  phonePosition: PhonePosition;
   destination: Coordinate;
 }
 
 /** The line to the bike, and the phone's dot within its accuracy circle. */
-export function RouteOverlay({ phone, destination }: RouteOverlayProps): ReactElement {
+export function RouteOverlay({ phonePosition, destination }: RouteOverlayProps): ReactElement {
   const { Circle, Marker, Polyline } = useServices().map;
-  const { coordinate, accuracyMeters, quality } = phone;
+  const { coordinate, accuracyMeters, quality } = phonePosition;
   const isStale = quality === 'stale';
   const color = isStale ? colors.neutral : colors.info;
   return (

@@ -11,7 +11,7 @@ import type { PhonePosition } from './usePhonePosition';
 import type { VehicleTarget } from './useVehicleTarget';
 
 interface RouteSummaryProps {
-  phone: PhonePosition;
+  phonePosition: PhonePosition;
   target: VehicleTarget;
   arrival: Arrival | null;
 }
@@ -29,17 +29,22 @@ function Distance({ prefix, meters }: { prefix?: string; meters: number }): Reac
   );
 }
 
-export function RouteSummary({ phone, target, arrival }: RouteSummaryProps): ReactElement {
-  const { distanceMeters, bearingDegrees } = measurePath(phone.coordinate, target.coordinate);
-  const accuracyMeters = phone.accuracyMeters ?? 0;
+export function RouteSummary({ phonePosition, target, arrival }: RouteSummaryProps): ReactElement {
+  const { distanceMeters, bearingDegrees } = measurePath(
+    phonePosition.coordinate,
+    target.coordinate,
+  );
+  const accuracyMeters = phonePosition.accuracyMeters ?? 0;
   const isWithinAccuracy = distanceMeters <= accuracyMeters;
   const direction = formatCompassDirection(bearingDegrees);
 
   if (arrival) {
-    const graphic = arrival.isConfirmed ? (
-      <SummaryIcon icon="check-bold" tone="success" />
+    const tone = arrival.isConfirmed ? 'success' : 'warning';
+    // 20 m spans several rows of a car park, so the arrow stays while it has a direction.
+    const graphic = isWithinAccuracy ? (
+      <SummaryIcon icon={arrival.isConfirmed ? 'check-bold' : 'map-marker-question'} tone={tone} />
     ) : (
-      <SummaryIcon icon="map-marker-question" tone="warning" />
+      <DirectionArrow bearingDegrees={bearingDegrees} tone={tone} />
     );
     const hint = `About ${Math.round(distanceMeters)} m to the ${direction.toLowerCase()}`;
     return (
@@ -69,7 +74,10 @@ export function RouteSummary({ phone, target, arrival }: RouteSummaryProps): Rea
       graphic={<DirectionArrow bearingDegrees={bearingDegrees} />}
       caption={[direction, 'straight line', walkingTime].filter(Boolean).join(' · ')}
     >
-      <Distance prefix={phone.quality === 'fresh' ? undefined : 'About'} meters={distanceMeters} />
+      <Distance
+        prefix={phonePosition.quality === 'fresh' ? undefined : 'About'}
+        meters={distanceMeters}
+      />
     </SummaryRow>
   );
 }

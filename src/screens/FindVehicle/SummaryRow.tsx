@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { colors, tones, type Tone } from '@/constants/theme';
+import { colors, tones, type ColorName, type Tone } from '@/constants/theme';
 
 interface SummaryRowProps {
   graphic: ReactNode;
@@ -29,15 +29,29 @@ export function SummaryRow({ graphic, caption, children }: SummaryRowProps): Rea
   );
 }
 
-/** Takes the direction arrow's position when there is no direction to show. */
-export function SummaryIcon({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
-  const { tint, text } = tones[tone];
+export function SummaryCircle({
+  color,
+  children,
+}: {
+  color: ColorName;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View
       className="h-[68px] w-[68px] items-center justify-center rounded-full"
-      style={{ backgroundColor: colors[tint] }}
+      style={{ backgroundColor: colors[color] }}
     >
-      <Icon name={icon} size={34} color={text} />
+      {children}
     </View>
+  );
+}
+
+/** Replaces the direction arrow when there is no direction to show. */
+export function SummaryIcon({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
+  const { tint, text } = tones[tone];
+  return (
+    <SummaryCircle color={tint}>
+      <Icon name={icon} size={34} color={text} />
+    </SummaryCircle>
   );
 }

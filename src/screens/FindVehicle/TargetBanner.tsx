@@ -23,7 +23,7 @@ export function TargetBanner({ target, isReconnecting }: TargetBannerProps): Rea
     const message = `Tracker offline. Last known position, ${age}.`;
     return <Banner isFloating tone="warning" icon="signal-off" message={message} />;
   }
-  if (target.status === 'moving' && !target.isStale) {
+  if (target.status === 'moving' && !target.isStatusStale) {
     const message = 'Your bike is moving. If it’s stolen, call the police.';
     return <Banner isFloating tone="warning" icon="speedometer" message={message} />;
   }

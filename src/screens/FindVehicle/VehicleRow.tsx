@@ -31,7 +31,7 @@ export function VehicleRow({ device, target }: VehicleRowProps): ReactElement {
           <Text variant="caption" color="muted">
             Last fix {formatAge(target.ageSeconds)}
           </Text>
-          <StatusPill status={target.status} isStale={target.isStale} />
+          <StatusPill status={target.status} isStale={target.isStatusStale} />
         </View>
       </View>
     </View>

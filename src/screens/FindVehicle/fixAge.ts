@@ -8,7 +8,7 @@ export interface FixTiming {
 const MIN_LIVE_INTERVAL_MS = 500;
 const MAX_CLOCK_DRIFT_MS = 2_000;
 /** iOS recomputes an approximate location only every 15 to 20 minutes. */
-const MAX_CACHED_AGE_MS = 20 * 60_000;
+export const MAX_CACHED_AGE_MS = 20 * 60_000;
 
 /** Cached fixes arrive in a burst or repeat a timestamp; live ones advance with the phone's clock. */
 function isLiveSequence(previous: FixTiming, current: FixTiming): boolean {

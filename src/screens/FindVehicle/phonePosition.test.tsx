@@ -100,6 +100,12 @@ describe('a cached fix', () => {
     expect(screen.getByText(STALE_MESSAGE)).toBeOnTheScreen();
   });
 
+  it('gives no arrival when it is 6 s old', async () => {
+    await openWithCachedFix(6_000);
+
+    expect(screen.getByText('10 m')).toBeOnTheScreen();
+  });
+
   it('is ignored when it is an hour old', async () => {
     await openWithCachedFix(3_600_000);
 
@@ -119,6 +125,23 @@ describe('the latest fix', () => {
 
     expect(screen.getByText(STALE_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'Your last known location' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { event: 'a retry', interruptTracking: () => pressButton('Retry') },
+    {
+      event: 'a locked screen',
+      interruptTracking: () => setAppState('background').then(() => setAppState('active')),
+    },
+  ])('keeps the route through $event without a signal', async ({ interruptTracking }) => {
+    const app = createFindVehicleApp();
+    await openFindVehicle(app);
+    app.services.phoneLocation.moveTo(null);
+    await advanceTime(31_000);
+
+    await interruptTracking();
+
+    expect(getRoute(app)).toBeDefined();
   });
 
   it('stays fresh on a stationary phone that sends no updates', async () => {

@@ -1,37 +1,52 @@
 import type { PhoneFix, PhoneLocation } from '@/services/phoneLocation';
 
-import { getFixAgeMs, type FixTiming } from './fixAge';
+import { getFixAgeMs, MAX_CACHED_AGE_MS, type FixTiming } from './fixAge';
 import { subscribeToSensor } from './subscribeToSensor';
 
 const FIX_TIMEOUT_MS = 15_000;
-const MAX_FRESH_AGE_MS = 30_000;
 const CHECK_INTERVAL_MS = 1_000;
 
-export interface PhoneTracking {
-  fix: PhoneFix | null;
-  isFresh: boolean;
-  /** True once tracking has run for FIX_TIMEOUT_MS. */
-  hasTimedOut: boolean;
+export interface MeasuredFix extends PhoneFix {
+  /** The time of measurement on the phone's clock. */
+  measuredAtMs: number;
 }
 
-export const INITIAL_TRACKING: PhoneTracking = { fix: null, isFresh: false, hasTimedOut: false };
+export interface PhoneTracking {
+  fix: MeasuredFix | null;
+  fixAgeMs: number;
+  /** True once tracking has run for FIX_TIMEOUT_MS. */
+  hasTimedOut: boolean;
+  /** True when tracking began with the fix of an earlier run. */
+  isResumed: boolean;
+}
 
-/** Reports the newest usable fix and its freshness. Returns the function that stops tracking. */
+export const INITIAL_TRACKING: PhoneTracking = {
+  fix: null,
+  fixAgeMs: Infinity,
+  hasTimedOut: false,
+  isResumed: false,
+};
+
+/** Reports the newest usable fix and its age. Returns the function that stops tracking. */
 export function startPhoneTracking(
   phoneLocation: PhoneLocation,
+  initialFix: MeasuredFix | null,
   listener: (tracking: PhoneTracking) => void,
 ): () => void {
   const startedAtMs = Date.now();
   let subscribedAtMs = startedAtMs;
-  let measuredAtMs = -Infinity;
-  let latestFix: PhoneFix | null = null;
+  let latestFix = initialFix;
   let previousTiming: FixTiming | null = null;
 
+  const getLatestAgeMs = (): number => (latestFix ? Date.now() - latestFix.measuredAtMs : Infinity);
+
   function reportTracking(): void {
+    const fixAgeMs = getLatestAgeMs();
     listener({
-      fix: latestFix,
-      isFresh: Date.now() - measuredAtMs <= MAX_FRESH_AGE_MS,
+      fix: fixAgeMs <= MAX_CACHED_AGE_MS ? latestFix : null,
+      fixAgeMs,
       hasTimedOut: Date.now() - startedAtMs >= FIX_TIMEOUT_MS,
+      isResumed: initialFix !== null,
     });
   }
 
@@ -39,9 +54,8 @@ export function startPhoneTracking(
     const timing = { timestampMs: fix.timestampMs, receivedAtMs: Date.now() };
     const ageMs = getFixAgeMs(timing, previousTiming);
     previousTiming = timing;
-    if (ageMs === null) return;
-    latestFix = fix;
-    measuredAtMs = timing.receivedAtMs - ageMs;
+    if (ageMs === null || ageMs > Math.max(0, getLatestAgeMs())) return;
+    latestFix = { ...fix, measuredAtMs: timing.receivedAtMs - ageMs };
     reportTracking();
   }
 
@@ -50,11 +64,12 @@ export function startPhoneTracking(
     return subscribeToSensor((onFix) => phoneLocation.watchPosition(onFix), handleFix);
   }
 
+  reportTracking();
   let unsubscribe = subscribeToFixes();
   const timer = setInterval(() => {
     // iOS may send nothing while the phone stands still, and ends its stream on an error.
     // A new subscription asks for a new fix before the latest one becomes stale.
-    if (Date.now() - Math.max(subscribedAtMs, measuredAtMs) >= FIX_TIMEOUT_MS) {
+    if (Math.min(Date.now() - subscribedAtMs, getLatestAgeMs()) >= FIX_TIMEOUT_MS) {
       unsubscribe();
       unsubscribe = subscribeToFixes();
     }

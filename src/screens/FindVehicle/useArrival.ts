@@ -12,6 +12,8 @@ const ARRIVAL_RADIUS_METERS = 20;
 const DEPARTURE_RADIUS_METERS = 30;
 /** The haptic and the announcement repeat only after the rider has certainly been this far away. */
 const REARM_DISTANCE_METERS = 40;
+/** A walking rider covers about 7 m in this time. */
+const MAX_ARRIVAL_FIX_AGE_MS = 5_000;
 
 export interface Arrival {
   message: string;
@@ -19,37 +21,52 @@ export interface Arrival {
   isConfirmed: boolean;
 }
 
-function describeArrival({ isOutdated, status }: VehicleTarget): Arrival {
-  return isOutdated || status === 'moving'
-    ? { message: 'You are at its last known position', isConfirmed: false }
-    : { message: 'You are next to your vehicle', isConfirmed: true };
+const CONFIRMED_ARRIVAL = { message: 'You are next to your vehicle', isConfirmed: true };
+const QUALIFIED_ARRIVAL = { message: 'You are at its last known position', isConfirmed: false };
+
+function isWithinArrivalRadius(
+  { quality, ageMs, accuracyMeters }: PhonePosition,
+  distanceMeters: number,
+  wasNear: boolean,
+): boolean {
+  if (quality !== 'fresh' || (accuracyMeters ?? Infinity) > ARRIVAL_RADIUS_METERS) return false;
+  if (wasNear) return distanceMeters < DEPARTURE_RADIUS_METERS;
+  return distanceMeters < ARRIVAL_RADIUS_METERS && ageMs <= MAX_ARRIVAL_FIX_AGE_MS;
 }
 
-/** Returns the arrival while a fresh and accurate fix supports it, and announces it once. */
-export function useArrival(phone: PhonePosition | null, target: VehicleTarget): Arrival | null {
-  const [wasNear, setWasNear] = useState(false);
-  const hasAnnounced = useRef(false);
-
-  const isMeasured = phone?.quality === 'fresh';
-  const distanceMeters = phone
-    ? measurePath(phone.coordinate, target.coordinate).distanceMeters
-    : 0;
-  const accuracyMeters = phone?.accuracyMeters ?? Infinity;
-  const radiusMeters = wasNear ? DEPARTURE_RADIUS_METERS : ARRIVAL_RADIUS_METERS;
-  const isNear = isMeasured && distanceMeters < radiusMeters && accuracyMeters <= radiusMeters;
-  const isFar = isMeasured && distanceMeters - accuracyMeters > REARM_DISTANCE_METERS;
-  if (isNear !== wasNear) setWasNear(isNear);
-
-  const arrival = isNear ? describeArrival(target) : null;
-  const message = arrival?.message;
+/** Plays one haptic for an arrival. A qualified one is announced again once it is confirmed. */
+function useArrivalFeedback(arrival: Arrival | null, isFar: boolean): void {
+  const announcedArrival = useRef<Arrival | null>(null);
 
   useEffect(() => {
-    if (isFar) hasAnnounced.current = false;
-    if (message === undefined || hasAnnounced.current) return;
-    hasAnnounced.current = true;
-    playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [isFar, message]);
+    if (isFar) announcedArrival.current = null;
+    const previousArrival = announcedArrival.current;
+    if (arrival === null || arrival === previousArrival || previousArrival?.isConfirmed) return;
+    announcedArrival.current = arrival;
+    if (previousArrival === null) playSuccessHaptic();
+    AccessibilityInfo.announceForAccessibility(arrival.message);
+  }, [arrival, isFar]);
+}
 
+/** Returns the arrival while a fresh and accurate fix supports it. */
+export function useArrival(
+  phonePosition: PhonePosition | null,
+  target: VehicleTarget,
+): Arrival | null {
+  const [wasNear, setWasNear] = useState(false);
+
+  const distanceMeters = phonePosition
+    ? measurePath(phonePosition.coordinate, target.coordinate).distanceMeters
+    : 0;
+  const isNear =
+    phonePosition !== null && isWithinArrivalRadius(phonePosition, distanceMeters, wasNear);
+  const isFar =
+    phonePosition?.quality === 'fresh' &&
+    distanceMeters - (phonePosition.accuracyMeters ?? Infinity) > REARM_DISTANCE_METERS;
+  if (isNear !== wasNear) setWasNear(isNear);
+
+  const arrivalIfNear = target.isPositionCertain ? CONFIRMED_ARRIVAL : QUALIFIED_ARRIVAL;
+  const arrival = isNear ? arrivalIfNear : null;
+  useArrivalFeedback(arrival, isFar);
   return arrival;
 }

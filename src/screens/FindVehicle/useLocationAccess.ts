@@ -23,7 +23,7 @@ function toAccessState(access: LocationAccess): AccessState {
 }
 
 /** Prompts once if the rider has never been asked, and rechecks while the screen is active. */
-export function useLocationAccess(): LocationAccessControls {
+export function useLocationAccess({ isEnabled }: { isEnabled: boolean }): LocationAccessControls {
   const { phoneLocation, externalApps } = useServices();
   const isScreenActive = useIsScreenActive();
   const openAppSettings = useOpenAppSettings();
@@ -43,7 +43,7 @@ export function useLocationAccess(): LocationAccessControls {
   }, [phoneLocation]);
 
   useEffect(() => {
-    if (!isScreenActive) return;
+    if (!isScreenActive || !isEnabled) return;
     let isCancelled = false;
 
     async function checkAccess(isBackFromSettings: boolean): Promise<void> {
@@ -66,7 +66,7 @@ export function useLocationAccess(): LocationAccessControls {
       isCancelled = true;
       clearInterval(timer);
     };
-  }, [isScreenActive, phoneLocation, requestAccess]);
+  }, [isEnabled, isScreenActive, phoneLocation, requestAccess]);
 
   function openSettings(): void {
     hasOpenedSettings.current = true;

@@ -6,6 +6,7 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   hasServicesEnabledAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
@@ -87,12 +88,31 @@ describe('watchPosition', () => {
     ]);
   });
 
+  it('reports the system’s cached fix', async () => {
+    const listener = jest.fn();
+    const coords = { latitude: 48.1, longitude: 11.5, accuracy: 12 };
+    library.getLastKnownPositionAsync.mockResolvedValueOnce({ coords, timestamp: 1_000 });
+
+    await nativePhoneLocation.watchPosition(listener);
+
+    expect(listener).toHaveBeenCalledWith(expect.objectContaining({ timestampMs: 1_000 }));
+  });
+
   it('drops a fix with a negative accuracy', async () => {
     expect(await collectFixes(-1)).toEqual([]);
   });
 });
 
 describe('watchHeading', () => {
+  it('reports no heading after an error', async () => {
+    const listener = jest.fn();
+    await nativePhoneLocation.watchHeading(listener);
+
+    library.watchHeadingAsync.mock.calls[0][1]('Heading failure');
+
+    expect(listener).toHaveBeenCalledWith(null);
+  });
+
   it.each([
     { trueHeading: 92, magHeading: 90, accuracy: 3, expected: 92 },
     { trueHeading: -1, magHeading: 90, accuracy: 3, expected: 90 },

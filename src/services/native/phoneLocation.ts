@@ -1,6 +1,7 @@
 import {
   Accuracy,
   getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
   hasServicesEnabledAsync,
   PermissionStatus,
   requestForegroundPermissionsAsync,
@@ -55,7 +56,16 @@ function getHeadingDegrees(heading: LocationHeadingObject): number | null {
 export const nativePhoneLocation: PhoneLocation = {
   getAccess: async () => resolveAccess(await getForegroundPermissionsAsync()),
   requestAccess: async () => resolveAccess(await requestForegroundPermissionsAsync()),
-  watchPosition: (listener) =>
-    watchPositionAsync(WATCH_OPTIONS, (location) => reportFix(location, listener)),
-  watchHeading: (listener) => watchHeadingAsync((heading) => listener(getHeadingDegrees(heading))),
+  async watchPosition(listener) {
+    // Android's watch replays no cached fix, and indoors there may be no new one.
+    const cachedLocation = await getLastKnownPositionAsync();
+    if (cachedLocation) reportFix(cachedLocation, listener);
+    return watchPositionAsync(WATCH_OPTIONS, (location) => reportFix(location, listener));
+  },
+  // iOS ends the stream on an error, such as magnetic interference.
+  watchHeading: (listener) =>
+    watchHeadingAsync(
+      (heading) => listener(getHeadingDegrees(heading)),
+      () => listener(null),
+    ),
 };
