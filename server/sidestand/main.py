@@ -1,6 +1,5 @@
 """The application factory: `uvicorn sidestand.main:create_app --factory`."""
 
-import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Any
@@ -14,6 +13,7 @@ from sidestand import jobs
 from sidestand.clock import Clock, get_system_time
 from sidestand.config import Settings
 from sidestand.context import open_context
+from sidestand.logs import configure_logging
 from sidestand.routes import (
     account,
     account_deletion,
@@ -35,7 +35,6 @@ from sidestand.schemas.base import ErrorResponse
 # Ingest and avatar upload state their own, larger limits.
 DEFAULT_MAX_BODY_BYTES = 64 * 1024
 GZIP_LEVEL = 5
-LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
 ROUTERS = (
     platform.router,
@@ -60,7 +59,7 @@ def create_app(
     schedule: jobs.Schedule = jobs.SCHEDULE,
 ) -> FastAPI:
     server_settings = settings or Settings()
-    logging.basicConfig(format=LOG_FORMAT)
+    configure_logging()
 
     @asynccontextmanager
     async def run_worker(app: FastAPI) -> AsyncIterator[None]:
