@@ -23,6 +23,9 @@ class CommandHandler(BaseHTTPRequestHandler):
 class CommandReceiver(ThreadingHTTPServer):
     """Records each command. A `reply_status` of None drops the connection without a reply."""
 
+    # The server posts a whole batch of commands at once.
+    request_queue_size = 128
+
     def __init__(self):
         super().__init__(("127.0.0.1", 0), CommandHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
