@@ -8,6 +8,7 @@ from sidestand.services.tracks.outliers import remove_outliers
 from sidestand.services.tracks.segments import find_segments
 from sidestand.services.tracks.simplification import simplify_segments
 from sidestand.services.tracks.speeds import fill_speeds
+from sidestand.services.tracks.spikes import remove_spikes
 from sidestand.services.tracks.thinning import thin_slow_fixes
 
 COORDINATE_DECIMALS = 6
@@ -15,8 +16,8 @@ COORDINATE_DECIMALS = 6
 
 def build_track(rows: Floats) -> Track:
     """Return the track of (epoch_seconds, lat, lng, speed_kmh) `rows`, given in any order."""
-    fixes = remove_outliers(Fixes.from_rows(rows))
-    cleaned_segments = [thin_slow_fixes(fill_speeds(segment)) for segment in find_segments(fixes)]
+    fixes = remove_spikes(remove_outliers(Fixes.from_rows(rows)))
+    cleaned_segments = [fill_speeds(thin_slow_fixes(segment)) for segment in find_segments(fixes)]
     simplified_segments = simplify_segments(cleaned_segments)
     segments = list(map(build_segment, cleaned_segments, simplified_segments))
     return Track(

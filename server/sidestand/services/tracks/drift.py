@@ -58,7 +58,7 @@ def collapse_stops(fixes: Fixes) -> Fixes:
 
     position_sources = np.arange(len(fixes))
     position_sources[arrivals] = position_sources[departures] = anchors
-    speed_kmh = np.where(is_in_stop & ~is_rolling_fix, 0, fixes.speed_kmh)
+    speed_kmh = np.where(is_in_stop, 0, fixes.speed_kmh)
     return replace(
         fixes[position_sources[is_kept]],
         epoch_seconds=fixes.epoch_seconds[is_kept],

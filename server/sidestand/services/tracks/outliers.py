@@ -60,7 +60,10 @@ def estimate_local_speeds(fixes: Fixes) -> Floats:
     reported_kmh = np.nan_to_num(fixes.speed_kmh)
     local_kmh = np.maximum(reported_kmh[:-1], reported_kmh[1:])
     steps = np.flatnonzero(fixes.step_meters > compute_reach_meters(local_kmh, fixes.step_seconds))
-    window_kmh = fixes.step_kmh.take(steps[:, np.newaxis] + MEDIAN_WINDOW_OFFSETS, mode="clip")
+    # Repeating the first or last step instead would make a jump there its own median.
+    margin = MEDIAN_WINDOW_OFFSETS[-1]
+    padded_kmh = np.pad(fixes.step_kmh, margin, mode="reflect")
+    window_kmh = padded_kmh[steps[:, np.newaxis] + margin + MEDIAN_WINDOW_OFFSETS]
     local_kmh[steps] = np.maximum(local_kmh[steps], np.median(window_kmh, axis=1))
     return local_kmh
 

@@ -4,13 +4,22 @@ from dataclasses import replace
 
 import numpy as np
 
-from sidestand.services.tracks.fixes import KMH_PER_METER_PER_SECOND, Fixes, Floats, compute_norms
+from sidestand.services.tracks.fixes import (
+    KMH_PER_METER_PER_SECOND,
+    Fixes,
+    Floats,
+    Mask,
+    compute_norms,
+)
+from sidestand.services.tracks.motion import MIN_ROLLING_KMH, RunLength, keep_long_runs
 from sidestand.services.tracks.outliers import MAX_SPEED_KMH
 
 DERIVED_SPEED_WINDOW_SECONDS = 5
 MAX_ACCELERATION_KMH_PER_SECOND = 3
 MAX_SPEED_GAIN_KMH = 120
 REPORTED_SPEED_TOLERANCE_KMH = 30
+MIN_CARRIED_KMH = 30
+MIN_CARRIED_RUN = RunLength(step_count=3, seconds=20, meters=300)
 
 
 def fill_speeds(segment: Fixes) -> Fixes:
@@ -21,11 +30,21 @@ def fill_speeds(segment: Fixes) -> Fixes:
     if len(segment) == 1:
         return replace(segment, speed_kmh=np.nan_to_num(segment.speed_kmh))
     is_usable = (segment.speed_kmh <= compute_speed_limits(segment)) & (segment.speed_kmh > 0).any()
+    is_usable &= ~find_carried_fixes(segment)
     if is_usable.all():
         return segment
     return replace(
         segment, speed_kmh=np.where(is_usable, segment.speed_kmh, derive_speeds(segment))
     )
+
+
+def find_carried_fixes(segment: Fixes) -> Mask:
+    """Mark the fixes that keep reporting no speed while the positions move, as in a van."""
+    reported_kmh = np.maximum(segment.speed_kmh[:-1], segment.speed_kmh[1:])
+    is_carried = (reported_kmh < MIN_ROLLING_KMH) & (segment.step_kmh >= MIN_CARRIED_KMH)
+    if is_carried.any():
+        is_carried = keep_long_runs(segment, is_carried, MIN_CARRIED_RUN)
+    return np.append(is_carried, False) | np.append(False, is_carried)
 
 
 def compute_speed_limits(segment: Fixes) -> Floats:
