@@ -4,7 +4,7 @@ A route commits before it returns, so that a success status means "stored". Serv
 commit to their caller unless their docstring says otherwise.
 """
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 
 from pydantic_core import to_json
@@ -14,8 +14,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
-# A lost connection, an aborted transaction or an exhausted pool: the caller can try again.
-DATABASE_UNAVAILABLE_ERRORS = (exc.OperationalError, exc.InterfaceError, exc.TimeoutError)
+# A lost or read-only connection, an aborted transaction or an exhausted pool: a retry can succeed.
+DATABASE_UNAVAILABLE_ERRORS = (
+    exc.OperationalError,
+    exc.InterfaceError,
+    exc.InternalError,
+    exc.TimeoutError,
+)
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
@@ -27,7 +32,8 @@ CONNECTION_OPTIONS: dict[str, Any] = {
     "keepalives_interval": 5,
     "keepalives_count": 3,
     "tcp_user_timeout": 25_000,
-    "options": "-c timezone=UTC",
+    # The timeout frees the locks of a worker that freezes or loses its network in a transaction.
+    "options": "-c timezone=UTC -c idle_in_transaction_session_timeout=15s",
 }
 
 
@@ -58,3 +64,12 @@ async def execute_sql(
 def encode_rows(rows: object) -> str:
     """Encode a list of dicts, dataclasses or models as the argument of `json_to_recordset`."""
     return to_json(rows, by_alias=False).decode()
+
+
+def encode_array(values: Sequence[object]) -> str:
+    """Encode numbers, times, digit strings or None as a PostgreSQL array literal.
+
+    For these types the JSON syntax differs only in its brackets. The driver's own encoder is ten
+    times slower.
+    """
+    return f"{{{to_json(values)[1:-1].decode()}}}"

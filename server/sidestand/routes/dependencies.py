@@ -44,9 +44,14 @@ async def get_current_time(context: Context) -> datetime:
     return context.clock()
 
 
-async def open_session(context: Context) -> AsyncIterator[AsyncSession]:
-    """Whatever the route has not committed when it returns is rolled back."""
-    async with context.session_factory() as session:
+async def open_session(request: Request, context: Context) -> AsyncIterator[AsyncSession]:
+    """Whatever the route has not committed when it returns is rolled back.
+
+    A GET opens no transaction: a rollback also discards the connection's prepared statements.
+    """
+    is_read = request.method == "GET"
+    create_session = context.autocommit_session_factory if is_read else context.session_factory
+    async with create_session() as session:
         yield session
 
 

@@ -25,7 +25,6 @@ from sidestand.schemas.platform import (
 from sidestand.services import commands, provisioning
 from sidestand.services.devices import lock_devices
 from sidestand.services.ingest.alarms import record_alarms
-from sidestand.services.ingest.positions import record_positions
 from sidestand.services.ingest.records import get_batch
 
 MAX_INGEST_BODY_BYTES = 4 * 1024 * 1024
@@ -40,13 +39,9 @@ router = APIRouter(
 
 
 @router.post("/positions", max_body_size=MAX_INGEST_BODY_BYTES)
-async def ingest_positions(
-    body: PositionBatch, session: DatabaseSession, now: CurrentTime, today: ServiceDate
-) -> IngestResult:
+async def ingest_positions(body: PositionBatch, context: Context) -> IngestResult:
     """One record or up to 5,000. A 200 means that the accepted ones are committed."""
-    result = await record_positions(session, get_batch(body), now, today)
-    await session.commit()
-    return result
+    return await context.position_writer.write_batch(get_batch(body))
 
 
 @router.post("/alarms", max_body_size=MAX_INGEST_BODY_BYTES)

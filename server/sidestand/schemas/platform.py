@@ -5,6 +5,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Any
 
 from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field
+from pydantic.dataclasses import dataclass
 
 from sidestand.models.alarm import AlarmType
 from sidestand.schemas.base import ApiModel, Imei
@@ -44,9 +45,13 @@ class Tracker(ApiModel):
     nominal_voltage: int
 
 
-class PositionRecord(ApiModel):
+# Ingest reads and writes the fields of a dataclass several times faster than those of a model.
+@dataclass(slots=True, config=ApiModel.model_config)
+class PositionRecord:
     imei: Imei
-    ts: AwareDatetime = Field(description="ISO 8601 with a zone, or epoch seconds or milliseconds.")
+    ts: Annotated[
+        AwareDatetime, Field(description="ISO 8601 with a zone, or epoch seconds or milliseconds.")
+    ]
     lat: Latitude
     lng: Longitude
     speed_kmh: Reading | None = None

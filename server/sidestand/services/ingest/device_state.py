@@ -15,7 +15,7 @@ EARTH_RADIUS_METERS = 6_371_000
 
 @dataclass(slots=True)
 class DeviceState:
-    """The Device and Tracker columns that position ingest uses, without the ORM's overhead."""
+    """The Device and Tracker columns that the rules read, without the ORM's overhead."""
 
     id: int
     imei: str
@@ -23,11 +23,7 @@ class DeviceState:
     expires_at: date
     nominal_voltage: int
     last_fix_at: datetime | None
-    lat: float | None
-    lng: float | None
     speed_kmh: float | None
-    heading: float | None
-    acc_on: bool | None
     voltage: float | None
     status_since: datetime | None
     status_lat: float | None
@@ -49,11 +45,7 @@ def apply_fix(state: DeviceState, fix: PositionRecord, now: datetime) -> None:
         state.is_outage_reported = False
         state.outage_ended_at = now
     state.last_fix_at = fix.ts
-    state.lat = fix.lat
-    state.lng = fix.lng
     state.speed_kmh = fix.speed_kmh
-    state.heading = fix.heading
-    state.acc_on = fix.acc_on
     if fix.voltage is not None:
         state.voltage = fix.voltage
 

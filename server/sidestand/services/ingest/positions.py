@@ -3,22 +3,29 @@
 from collections.abc import Sequence
 from datetime import UTC, date, datetime, timedelta
 
+from pydantic import TypeAdapter
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sidestand.models.alarm import AlarmType
 from sidestand.models.device import Device
-from sidestand.schemas.platform import IngestResult, PositionRecord, RejectCode
+from sidestand.schemas.platform import PositionRecord, RejectCode
 from sidestand.services.alarms.raising import raise_alarms
 from sidestand.services.alarms.rules import AlarmCandidate
 from sidestand.services.devices import lock_devices
-from sidestand.services.ingest.device_state import DeviceState, apply_fix, is_newest_fix
-from sidestand.services.ingest.position_storage import lock_device_states, store_positions
+from sidestand.services.ingest.device_state import apply_fix, is_newest_fix
+from sidestand.services.ingest.position_storage import (
+    DeviceFix,
+    lock_device_states,
+    store_late_fixes,
+    store_newest_fixes,
+)
 from sidestand.services.ingest.records import (
     MAX_CLOCK_SKEW,
-    build_result,
+    Outcome,
     check_binding,
     has_fix,
+    list_outcomes,
     parse_batch,
 )
 from sidestand.services.status import is_low_voltage
@@ -28,41 +35,41 @@ GPS_EPOCH = datetime(1980, 1, 6, tzinfo=UTC)
 GPS_WEEK_ROLLOVER = timedelta(weeks=1024)
 ROLLOVER_TOLERANCE = timedelta(days=1)
 
+POSITION_VALIDATOR = TypeAdapter(PositionRecord).validator
+
 
 async def record_positions(
     session: AsyncSession, batch: Sequence[object], now: datetime, today: date
-) -> IngestResult:
+) -> list[Outcome]:
     records, rejections = parse_batch(batch, lambda value: parse_position(value, now))
     states = await lock_device_states(session, {record.imei for record in records.values()})
 
-    fixes: list[tuple[DeviceState, PositionRecord]] = []
-    for index, record in records.items():
-        state = states.get(record.imei)
+    newest_fixes: list[DeviceFix] = []
+    late_fixes: dict[int, DeviceFix] = {}
+    low_voltage_fixes: list[PositionRecord] = []
+    for index, fix in sorted(records.items(), key=lambda item: item[1].ts):
+        state = states.get(fix.imei)
         if state is None:
             rejections[index] = RejectCode.DEVICE_NOT_BOUND
-        elif code := check_binding(record.ts, state.history_starts_at, state.expires_at, today):
+        elif code := check_binding(fix.ts, state.history_starts_at, state.expires_at, today):
             rejections[index] = code
-        else:
-            fixes.append((state, record))
-    fixes.sort(key=lambda pair: pair[1].ts)
-
-    changed_states: dict[int, DeviceState] = {}
-    low_voltage_fixes: list[PositionRecord] = []
-    for state, fix in fixes:
-        if is_newest_fix(state, fix):
+        elif is_newest_fix(state, fix):
             apply_fix(state, fix, now)
-            changed_states[state.id] = state
+            newest_fixes.append((state, fix))
             if is_low_voltage(fix.voltage, state.nominal_voltage):
                 low_voltage_fixes.append(fix)
+        else:
+            late_fixes[index] = (state, fix)
 
-    accepted_count = await store_positions(session, fixes, changed_states.values())
+    await store_newest_fixes(session, newest_fixes)
+    duplicate_indices = await store_late_fixes(session, late_fixes)
     if low_voltage_fixes:
         await raise_low_voltage_alarms(session, low_voltage_fixes, now)
-    return build_result(len(batch), accepted_count, rejections)
+    return list_outcomes(len(batch), rejections, duplicate_indices)
 
 
 def parse_position(value: object, now: datetime) -> PositionRecord | RejectCode:
-    record = PositionRecord.model_validate(value)
+    record: PositionRecord = POSITION_VALIDATOR.validate_python(value)
     if not has_fix(record.lat, record.lng):
         return RejectCode.NO_FIX
     age = now - record.ts
@@ -70,7 +77,7 @@ def parse_position(value: object, now: datetime) -> PositionRecord | RejectCode:
         age -= GPS_WEEK_ROLLOVER
     if age < -MAX_CLOCK_SKEW:
         return RejectCode.FUTURE_TIME
-    if record.ts < GPS_EPOCH:
+    if age > now - GPS_EPOCH:
         return RejectCode.INVALID_TIME
     # In UTC: ISO 8601 allows offsets that PostgreSQL refuses.
     record.ts = now - age

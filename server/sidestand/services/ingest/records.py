@@ -1,7 +1,8 @@
 """The checks that position and alarm records share."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from datetime import date, datetime, timedelta
+from enum import Enum, auto
 from typing import TypeVar
 
 from pydantic import ValidationError
@@ -28,6 +29,14 @@ REJECT_CODE_BY_FIELD: dict[str | int, RejectCode] = {
     "accOn": RejectCode.INVALID_ACC_ON,
     "voltage": RejectCode.INVALID_VOLTAGE,
 }
+
+
+class Acceptance(Enum):
+    NEW = auto()
+    DUPLICATE = auto()
+
+
+Outcome = Acceptance | RejectCode
 
 
 def get_batch(body: object) -> Sequence[object]:
@@ -89,11 +98,24 @@ def has_fix(lat: float, lng: float) -> bool:
     return lat != 0 or lng != 0
 
 
-def build_result(record_count: int, accepted_count: int, rejections: Rejections) -> IngestResult:
+def build_result(outcomes: Sequence[Outcome]) -> IngestResult:
     return IngestResult(
-        accepted_count=accepted_count,
-        duplicate_count=record_count - accepted_count - len(rejections),
+        accepted_count=outcomes.count(Acceptance.NEW),
+        duplicate_count=outcomes.count(Acceptance.DUPLICATE),
         rejected=[
-            RejectedRecord(index=index, code=code) for index, code in sorted(rejections.items())
+            RejectedRecord(index=index, code=outcome)
+            for index, outcome in enumerate(outcomes)
+            if isinstance(outcome, RejectCode)
         ],
     )
+
+
+def list_outcomes(
+    record_count: int, rejections: Rejections, duplicate_indices: Iterable[int]
+) -> list[Outcome]:
+    outcomes: list[Outcome] = [Acceptance.NEW] * record_count
+    for index in duplicate_indices:
+        outcomes[index] = Acceptance.DUPLICATE
+    for index, code in rejections.items():
+        outcomes[index] = code
+    return outcomes
