@@ -1,13 +1,18 @@
-from datetime import datetime
-from typing import Self
+from datetime import UTC, datetime
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
 from sidestand.models.alarm import Alarm as AlarmRow
 from sidestand.models.alarm import AlarmType
 from sidestand.models.device import Device
 from sidestand.schemas.base import ApiModel
+
+# The bounds keep the conversion to UTC within the range of datetime.
+ReceiptTime = Annotated[
+    AwareDatetime, Field(ge=datetime(2000, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+]
 
 
 class AlarmFields(ApiModel):
@@ -38,3 +43,4 @@ class AlarmPage(ApiModel):
     items: list[Alarm]
     next_cursor: str | None
     unread_count: int = Field(description="For the whole account, whatever the filters.")
+    server_time: datetime

@@ -32,7 +32,6 @@ RETRY_DELAY = timedelta(seconds=30)
 LEASE_DURATION = timedelta(seconds=60)
 # An alarm that could not be mailed for this long is given up.
 MAX_ALARM_AGE = timedelta(days=2)
-MAX_GROUPS_PER_RUN = 500
 MAX_CONCURRENT_MAILS = 5
 
 # Offline alarms come last: a network outage raises thousands, and a theft must not wait for them.
@@ -70,10 +69,10 @@ async def send_backup_mails(session: AsyncSession, settings: Settings, clock: Cl
     """Send the mails that are due, committing after each step."""
     if not settings.is_mail_enabled:
         return
-    keys = await list_due_groups(session, clock())
-    for start in range(0, len(keys), MAX_CONCURRENT_MAILS):
+    # Listed again for each few mails, so that a new theft alarm goes ahead of a backlog.
+    while keys := await list_due_groups(session, clock()):
         mails: dict[AlarmGroup, Mail] = {}
-        for device_id, alarm_type in keys[start : start + MAX_CONCURRENT_MAILS]:
+        for device_id, alarm_type in keys:
             now = clock()
             if group := await lease_group(session, device_id, alarm_type, now):
                 if mail := await build_group_mail(session, settings, group, now):
@@ -98,7 +97,7 @@ async def list_due_groups(session: AsyncSession, now: datetime) -> list[tuple[in
         "now": now,
         "oldest": now - MAX_ALARM_AGE,
         "newest": now - UNREAD_DELAY,
-        "limit": MAX_GROUPS_PER_RUN,
+        "limit": MAX_CONCURRENT_MAILS,
     }
     rows = await execute_sql(session, SELECT_DUE_GROUPS, parameters)
     return [(device_id, AlarmType(alarm_type)) for device_id, alarm_type in rows]

@@ -10,6 +10,7 @@ from sidestand.errors import ApiError, ErrorCode
 from sidestand.models.device import Device
 from sidestand.schemas.device import BindDeviceRequest
 from sidestand.services.accounts import lock_user
+from sidestand.services.commands import restore_default_settings
 from sidestand.services.provisioning import lock_tracker
 from sidestand.services.rate_limits import RateLimit, consume_attempt, refund_attempt
 from sidestand.services.signals import Signal, send_signal
@@ -41,6 +42,9 @@ async def bind_device(
         nickname=request.nickname,
         history_starts_at=now if tracker.has_been_bound else None,
     )
+    if tracker.has_been_bound:
+        # A tracker that was unpowered when it was unbound still has its last owner's settings.
+        await restore_default_settings(session, tracker.imei, now)
     tracker.has_been_bound = True
     session.add(device)
     await session.flush()

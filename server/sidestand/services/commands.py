@@ -10,7 +10,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sidestand.errors import ApiError, ErrorCode
 from sidestand.models.command import Command, CommandKind, CommandState
-from sidestand.models.device import Device, Sensitivity
+from sidestand.models.device import DEFAULT_ACC_DISARM, DEFAULT_SENSITIVITY, Device, Sensitivity
 from sidestand.schemas.command import CreateCommandRequest
 from sidestand.services.devices import lock_devices
 from sidestand.services.signals import Signal, send_signal
@@ -52,6 +52,14 @@ async def add_restore_command(
     """Queue a command that brings the tracker in line with the server and has no other effect."""
     await cancel_restore_commands(session, imei, kind)
     session.add(Command(imei=imei, kind=kind, value=value, sent_at=now, next_attempt_at=now))
+
+
+async def restore_default_settings(session: AsyncSession, imei: str, now: datetime) -> None:
+    for kind, value in (
+        (CommandKind.SET_SENSITIVITY, DEFAULT_SENSITIVITY),
+        (CommandKind.SET_ACC_DISARM, DEFAULT_ACC_DISARM),
+    ):
+        await add_restore_command(session, imei, kind, format_setting(value), now)
 
 
 async def cancel_restore_commands(session: AsyncSession, imei: str, kind: CommandKind) -> None:

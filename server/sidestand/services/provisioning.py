@@ -10,6 +10,7 @@ from sidestand.models.device import Device, Tracker
 from sidestand.schemas.platform import ProvisionRequest
 from sidestand.services.devices import build_device_not_found_error
 from sidestand.services.expiry import is_expired
+from sidestand.services.push import withdraw_expiry_reminders
 from sidestand.services.signals import Signal, send_signal
 
 
@@ -22,6 +23,8 @@ async def provision_tracker(
     tracker = await lock_tracker(session, imei)
     if is_expired(tracker.expires_at, today) and not is_expired(request.expires_at, today):
         tracker.service_resumed_at = now
+    if tracker.expires_at != request.expires_at:
+        await withdraw_expiry_reminders(session, imei)
     tracker.expires_at = request.expires_at
     if request.nominal_voltage is not None:
         tracker.nominal_voltage = request.nominal_voltage

@@ -7,11 +7,13 @@ from functools import cache
 from uuid import UUID
 from zoneinfo import available_timezones
 
+from sqlalchemy import Uuid
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sidestand.errors import ApiError, ErrorCode
+from sidestand.models.alarm import Alarm
 from sidestand.models.device import Device
 from sidestand.models.push import PushMessage, PushRegistration
 from sidestand.models.user import UserSession
@@ -101,6 +103,24 @@ async def acknowledge_message(session: AsyncSession, caller: Caller, message_id:
     await session.exec(
         delete(PushMessage).where(
             col(PushMessage.id) == message_id, col(PushMessage.session_id) == caller.session_id
+        )
+    )
+
+
+async def withdraw_read_alarm_messages(session: AsyncSession, caller: Caller) -> None:
+    """Keep alarms that were read on the caller's phone from sounding on it later."""
+    alarm_id = col(PushMessage.payload)["alarmId"].as_string().cast(Uuid)
+    is_read = select(Alarm).where(Alarm.id == alarm_id, Alarm.is_read).exists()
+    await session.exec(
+        delete(PushMessage).where(col(PushMessage.session_id) == caller.session_id, is_read)
+    )
+
+
+async def withdraw_expiry_reminders(session: AsyncSession, imei: str) -> None:
+    await session.exec(
+        delete(PushMessage).where(
+            col(PushMessage.device_id).in_(select(Device.id).where(Device.imei == imei)),
+            col(PushMessage.payload)["kind"].as_string() == "expiryReminder",
         )
     )
 

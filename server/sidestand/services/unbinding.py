@@ -9,18 +9,12 @@ from datetime import datetime
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sidestand.models.command import CommandKind
-from sidestand.models.device import DEFAULT_ACC_DISARM, DEFAULT_SENSITIVITY, Device
+from sidestand.models.device import Device
 from sidestand.models.position import Position, PositionPurge
-from sidestand.services.commands import add_restore_command, format_setting
+from sidestand.services.commands import restore_default_settings
 from sidestand.services.signals import Signal, send_signal
 
 PURGE_BATCH_SIZE = 20_000
-
-DEFAULT_SETTINGS = {
-    CommandKind.SET_SENSITIVITY: format_setting(DEFAULT_SENSITIVITY),
-    CommandKind.SET_ACC_DISARM: format_setting(DEFAULT_ACC_DISARM),
-}
 
 
 async def unbind_device(session: AsyncSession, device: Device, now: datetime) -> None:
@@ -31,8 +25,7 @@ async def unbind_device(session: AsyncSession, device: Device, now: datetime) ->
     """
     await session.delete(device)
     session.add(PositionPurge(device_id=device.id))
-    for kind, value in DEFAULT_SETTINGS.items():
-        await add_restore_command(session, device.imei, kind, value, now)
+    await restore_default_settings(session, device.imei, now)
     await send_signal(session, Signal.DEVICES_CHANGED, [device.owner_id])
     await send_signal(session, Signal.ALARMS_CHANGED, [device.owner_id])
 

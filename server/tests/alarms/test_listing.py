@@ -26,7 +26,12 @@ def alarms(owner, platform):
 
 
 def test_account_without_alarms_gets_an_empty_page(rider):
-    assert rider.get_json("/alarms") == {"items": [], "nextCursor": None, "unreadCount": 0}
+    assert rider.get_json("/alarms") == {
+        "items": [],
+        "nextCursor": None,
+        "unreadCount": 0,
+        "serverTime": "2027-01-10T12:05:00Z",
+    }
 
 
 def test_alarms_are_listed_newest_first(alarms):
@@ -87,3 +92,14 @@ def test_other_accounts_neither_see_nor_read_the_alarms(owner, other_rider, alar
 
     assert other_rider.list_alarms() == []
     assert owner.get_json("/alarms")["unreadCount"] == 4
+
+
+def test_mark_all_read_leaves_an_alarm_that_arrived_after_the_page(owner, platform, clock):
+    platform.send_alarm()
+    server_time = owner.get_json("/alarms")["serverTime"]
+    clock.advance(seconds=1)
+    platform.send_alarm()
+
+    owner.post("/alarms/read-all", params={"receivedUntil": server_time})
+
+    assert [alarm["read"] for alarm in owner.list_alarms()] == [False, True]

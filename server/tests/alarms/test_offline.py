@@ -165,3 +165,23 @@ def test_one_run_covers_more_devices_than_a_batch(owner, platform, run_job, monk
     run_job(jobs.raise_offline_alarms)
 
     assert len(owner.list_alarms()) == 2
+
+
+def test_report_dated_before_the_last_fix_covers_the_current_outage(
+    owner, platform, run_for_minutes
+):
+    platform.send_position(ts="2027-01-10T11:50:00Z")
+    platform.send_alarm(type="offline", ts="2027-01-10T11:49:59Z")
+
+    run_for_minutes(2)
+
+    assert len(owner.list_alarms()) == 1
+
+
+def test_two_late_reports_of_one_past_outage_raise_one_alarm(owner, platform):
+    platform.send_position()
+    platform.send_alarm(type="offline", ts="2027-01-10T11:00:00Z")
+
+    platform.send_alarm(type="offline", ts="2027-01-10T11:05:00Z")
+
+    assert len(owner.list_alarms()) == 1

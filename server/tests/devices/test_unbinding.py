@@ -102,6 +102,19 @@ def test_unbinding_sends_the_tracker_the_defaults(first_owner, command_receiver)
     assert sorted(command_receiver.list_settings()) == expected
 
 
+def test_binding_again_repeats_the_defaults(owner, command_receiver, clock, run_job):
+    owner.delete(f"/devices/{IMEI}")
+    clock.advance(days=7)
+    run_job(jobs.fail_timed_out_commands)
+    command_receiver.commands.clear()
+
+    owner.bind()
+    run_job(jobs.deliver_commands)
+
+    expected = [("setAccDisarm", "false"), ("setSensitivity", "medium")]
+    assert sorted(command_receiver.list_settings()) == expected
+
+
 def test_ingest_racing_an_unbind_leaves_no_row(owner, platform, database):
     ride = build_ride(platform, 600)
 

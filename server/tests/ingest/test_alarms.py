@@ -111,7 +111,13 @@ def test_time_at_the_limits_is_kept(owner, platform, ts):
 
 @pytest.mark.parametrize(
     ("ts", "elapsed_minutes", "expected_count"),
-    [(None, 5, 2), (0, 23 * 60, 1), (0, 24 * 60, 2), (NOW, 90 * 24 * 60, 1)],
+    [
+        (None, 5, 2),
+        (0, 4, 1),
+        (0, 5, 2),
+        ("2080-01-06T00:00:00Z", 24 * 60, 2),
+        (NOW, 90 * 24 * 60, 1),
+    ],
 )
 def test_stopped_clock_does_not_hide_later_alarms(
     owner, platform, clock, ts, elapsed_minutes, expected_count
@@ -122,6 +128,20 @@ def test_stopped_clock_does_not_hide_later_alarms(
     platform.send_alarm(ts=ts)
 
     assert len(owner.list_alarms()) == expected_count
+
+
+@pytest.mark.parametrize("ts", ["2035-01-01T00:00:00Z", "2027-01-10T12:05:00"])
+def test_late_retry_from_a_wrong_but_running_clock_is_a_duplicate(owner, platform, clock, ts):
+    platform.send_alarm(ts=ts)
+    clock.advance(hours=3)
+
+    assert platform.send_alarm(ts=ts)["duplicateCount"] == 1
+
+
+def test_same_wrong_time_at_another_position_is_a_separate_alarm(owner, platform):
+    platform.send_alarm(ts="2080-01-06T00:00:00Z")
+
+    assert platform.send_alarm(ts="2080-01-06T00:00:00Z", lat=48.4)["acceptedCount"] == 1
 
 
 def test_bad_records_do_not_fail_their_batch(owner, platform, database):

@@ -120,3 +120,26 @@ def test_messages_are_kept_for_30_days(
     run_job(jobs.delete_stale_rows)
 
     assert len(owner.list_push_payloads()) == expected_count
+
+
+@pytest.mark.parametrize("path", ["/alarms/{alarmId}/read", "/alarms/read-all"])
+def test_reading_an_alarm_withdraws_its_message_from_that_phone(owner, message, path):
+    owner.post(path.format(**message["payload"]))
+
+    assert owner.list_push_payloads() == []
+
+
+def test_reading_an_alarm_leaves_its_message_for_another_phone(owner, second_phone, message):
+    owner.post("/alarms/read-all")
+
+    assert len(second_phone.list_push_payloads()) == 1
+
+
+def test_renewal_withdraws_a_queued_reminder(owner, platform, run_job):
+    platform.provision(remaining_days=1)
+    run_job(jobs.send_expiry_reminders)
+    assert len(owner.list_push_payloads()) == 1
+
+    platform.provision(remaining_days=365)
+
+    assert owner.list_push_payloads() == []

@@ -26,6 +26,7 @@ IS_UNREAD = ~col(Alarm.is_read)
 async def list_alarms(
     session: AsyncSession,
     user_id: UUID,
+    now: datetime,
     today: date,
     *,
     alarm_type: AlarmType | None,
@@ -54,6 +55,7 @@ async def list_alarms(
         items=[AlarmResponse.from_row(alarm, devices[alarm.device_id]) for alarm in alarms[:limit]],
         next_cursor=encode_cursor(alarms[limit - 1]) if len(alarms) > limit else None,
         unread_count=(await session.exec(count_unread)).one(),
+        server_time=now,
     )
 
 
@@ -80,11 +82,14 @@ async def mark_alarm_read(
         await send_signal(session, Signal.ALARMS_CHANGED, [user_id])
 
 
-async def mark_all_alarms_read(session: AsyncSession, user_id: UUID, today: date) -> None:
+async def mark_all_alarms_read(
+    session: AsyncSession, user_id: UUID, today: date, received_until: datetime | None
+) -> None:
     devices = await list_unexpired_devices(session, user_id, today)
-    await session.exec(
-        update(Alarm).where(col(Alarm.device_id).in_(devices), IS_UNREAD).values(is_read=True)
-    )
+    statement = update(Alarm).where(col(Alarm.device_id).in_(devices), IS_UNREAD)
+    if received_until is not None:
+        statement = statement.where(col(Alarm.received_at) <= received_until.astimezone(UTC))
+    await session.exec(statement.values(is_read=True))
     await send_signal(session, Signal.ALARMS_CHANGED, [user_id])
 
 

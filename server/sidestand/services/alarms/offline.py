@@ -16,7 +16,7 @@ from sidestand.services.status import OFFLINE_AFTER
 
 JOB_NAME = "raise_offline_alarms"
 DOWNTIME_THRESHOLD = timedelta(minutes=1)
-CATCH_UP_PERIOD = timedelta(minutes=2)
+RECOVERY_GRACE_PERIOD = timedelta(minutes=2)
 # Short transactions keep ingest moving when a whole mobile network goes down.
 OFFLINE_BATCH_SIZE = 200
 
@@ -27,14 +27,14 @@ async def raise_offline_alarms(session: AsyncSession, now: datetime, today: date
     await session.commit()
     if is_paused:
         return
-    silent_since = now - OFFLINE_AFTER
+    offline_cutoff = now - OFFLINE_AFTER
     resumed_at = col(Tracker.service_resumed_at)
     conditions = (
-        col(Device.last_fix_at) < silent_since,
+        col(Device.last_fix_at) < offline_cutoff,
         ~col(Device.is_outage_reported),
         col(Tracker.expires_at) >= today,
         # While the service was expired, the server was the one that discarded the fixes.
-        resumed_at.is_(None) | (resumed_at < silent_since),
+        resumed_at.is_(None) | (resumed_at < offline_cutoff),
     )
     while devices := await lock_devices(session, *conditions, limit=OFFLINE_BATCH_SIZE):
         candidates = [AlarmCandidate(device, AlarmType.OFFLINE, now) for device in devices]
@@ -53,6 +53,6 @@ async def record_run(session: AsyncSession, now: datetime) -> bool:
     )
     run = await session.get_one(JobRun, JOB_NAME, with_for_update=True)
     if now - run.last_run_at > DOWNTIME_THRESHOLD:
-        run.paused_until = now + CATCH_UP_PERIOD
+        run.paused_until = now + RECOVERY_GRACE_PERIOD
     run.last_run_at = max(run.last_run_at, now)
     return now < run.paused_until

@@ -14,10 +14,10 @@ from sidestand.services.alarms.rules import (
     LOW_VOLTAGE_INTERVAL,
     MAX_IGNITION_AGE,
     AlarmCandidate,
+    AlarmOutcome,
     BatchHistory,
     StoredHistory,
-    Verdict,
-    judge_candidate,
+    evaluate_candidate,
     mark_raised,
 )
 from sidestand.services.push import queue_messages
@@ -54,8 +54,8 @@ SELECT_STORED_HISTORY = text("""
 
 async def raise_alarms(
     session: AsyncSession, candidates: Sequence[AlarmCandidate], now: datetime
-) -> list[Verdict]:
-    """Store and push the candidates that pass the rules, and return each one's verdict.
+) -> list[AlarmOutcome]:
+    """Store and push the candidates that pass the rules, and return each one's outcome.
 
     The devices' locks make every "only once" rule hold across requests and workers.
     """
@@ -63,15 +63,15 @@ async def raise_alarms(
         return []
     histories = await load_stored_histories(session, candidates, now)
     batch = BatchHistory()
-    verdicts: dict[int, Verdict] = {}
+    outcomes: dict[int, AlarmOutcome] = {}
     raised = []
     for index, candidate in sorted(enumerate(candidates), key=lambda pair: pair[1].ts):
-        verdicts[index] = judge_candidate(candidate, histories[index], batch)
-        if verdicts[index] is Verdict.RAISED:
-            mark_raised(candidate, batch)
+        outcomes[index] = evaluate_candidate(candidate, histories[index], batch)
+        if outcomes[index] is AlarmOutcome.RAISED:
+            mark_raised(candidate, batch, now)
             raised.append((candidate.device, build_alarm(candidate, now)))
     await store_alarms(session, raised, now)
-    return [verdicts[index] for index in range(len(candidates))]
+    return [outcomes[index] for index in range(len(candidates))]
 
 
 async def load_stored_histories(

@@ -7,13 +7,14 @@ from enum import Enum, auto
 
 from sidestand.models.alarm import AlarmType
 from sidestand.models.device import Device
+from sidestand.services.status import OFFLINE_AFTER
 
 LOW_VOLTAGE_INTERVAL = timedelta(hours=1)
 # An older position says nothing about the ignition, and unknown ignition means alert.
 MAX_IGNITION_AGE = timedelta(minutes=10)
 
 
-class Verdict(Enum):
+class AlarmOutcome(Enum):
     RAISED = auto()
     # A retry, or another report of an outage or a low battery that already has its alarm.
     DUPLICATE = auto()
@@ -60,32 +61,35 @@ def format_report_key(ts: datetime) -> str:
     return ts.astimezone(UTC).isoformat()
 
 
-def judge_candidate(
+def evaluate_candidate(
     candidate: AlarmCandidate, stored: StoredHistory, batch: BatchHistory
-) -> Verdict:
+) -> AlarmOutcome:
     device = candidate.device
     if stored.is_retry or (device.id, candidate.type, candidate.report_key) in batch.report_keys:
-        return Verdict.DUPLICATE
+        return AlarmOutcome.DUPLICATE
     match candidate.type:
         case AlarmType.VIBRATION if device.acc_disarm and stored.was_ignition_on:
-            return Verdict.ACC_DISARMED
+            return AlarmOutcome.ACC_DISARMED
         case AlarmType.OFFLINE if is_outage_reported(device, candidate.ts):
-            return Verdict.DUPLICATE
+            return AlarmOutcome.DUPLICATE
         case AlarmType.LOW_VOLTAGE if is_low_voltage_reported(candidate, stored, batch):
-            return Verdict.DUPLICATE
-    return Verdict.RAISED
+            return AlarmOutcome.DUPLICATE
+    return AlarmOutcome.RAISED
 
 
-def mark_raised(candidate: AlarmCandidate, batch: BatchHistory) -> None:
-    """Record what later candidates are judged against."""
+def mark_raised(candidate: AlarmCandidate, batch: BatchHistory, now: datetime) -> None:
+    """Record what later candidates are evaluated against."""
     device = candidate.device
     batch.report_keys.add((device.id, candidate.type, candidate.report_key))
     if candidate.type is AlarmType.LOW_VOLTAGE:
         batch.low_voltage_times[device.id].append(candidate.ts)
-    # A late report of a past outage must not silence the next outage.
-    is_current = device.last_fix_at is None or candidate.ts >= device.last_fix_at
-    if candidate.type is AlarmType.OFFLINE and is_current:
-        device.is_outage_reported = True
+    if candidate.type is AlarmType.OFFLINE:
+        last_fix_at = device.last_fix_at
+        if last_fix_at is None or candidate.ts >= last_fix_at or now - last_fix_at > OFFLINE_AFTER:
+            device.is_outage_reported = True
+        else:
+            # A late report of a past outage must not suppress the alarm for the next one.
+            device.outage_ended_at = last_fix_at
 
 
 def is_outage_reported(device: Device, ts: datetime) -> bool:

@@ -44,7 +44,8 @@ def find_carried_fixes(segment: Fixes) -> Mask:
     is_carried = (reported_kmh < MIN_ROLLING_KMH) & (segment.step_kmh >= MIN_CARRIED_KMH)
     if is_carried.any():
         is_carried = keep_long_runs(segment, is_carried, MIN_CARRIED_RUN)
-    return np.append(is_carried, False) | np.append(False, is_carried)
+    is_carried_fix: Mask = np.append(is_carried, False) | np.append(False, is_carried)
+    return is_carried_fix
 
 
 def compute_speed_limits(segment: Fixes) -> Floats:

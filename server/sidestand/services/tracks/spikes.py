@@ -14,7 +14,7 @@ def remove_spikes(fixes: Fixes) -> Fixes:
     indices = np.flatnonzero(leg_meters > MIN_SPIKE_METERS) + 1
     chord_meters = compute_norms(fixes.ecef[indices + 1] - fixes.ecef[indices - 1])
     leg_kmh = np.minimum(fixes.step_kmh[indices - 1], fixes.step_kmh[indices])
-    reported_kmh = fixes.speed_kmh[indices[:, np.newaxis] + [-1, 0, 1]].max(axis=1)
+    reported_kmh = np.max([fixes.speed_kmh[indices + offset] for offset in (-1, 0, 1)], axis=0)
     is_spike = (leg_meters[indices - 1] > chord_meters + MIN_SPIKE_METERS) & (
         leg_kmh > MIN_SPIKE_SPEED_RATIO * reported_kmh
     )
