@@ -96,6 +96,7 @@ const createConfig = (): ExpoConfig => ({
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
     './plugins/withAndroidAlerts.ts',
+    './plugins/withPersistentAppLoader.ts',
     ['./plugins/withGoogleMapsKey.ts', { apiKey: process.env.GOOGLE_MAPS_API_KEY }],
   ],
 });

@@ -62,6 +62,17 @@ describe('Android manifest', () => {
     expect(service).toContain('android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE');
   });
 
+  it('replaces the headless loader with a class that the project contains', () => {
+    const [, className] =
+      /AppLoader#react-native-headless" android:value="([\w.]+)" tools:replace/.exec(
+        readManifest(),
+      );
+    const source = readProjectFile(
+      `android/app/src/main/java/${className.replaceAll('.', '/')}.java`,
+    );
+    expect(source).toContain('implements HeadlessAppLoader');
+  });
+
   it('requests only the permissions that the app uses', () => {
     expect(listPermissions({ isRemoved: false })).toEqual([
       'ACCESS_COARSE_LOCATION',

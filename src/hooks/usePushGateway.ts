@@ -10,7 +10,7 @@ import { selectIsInForeground } from '@/store/environment';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 
-const OUTDATED_TAGS = {
+const INVALIDATED_TAGS = {
   connected: ['Account', 'Devices', 'Alarms'],
   alarmsChanged: ['Alarms'],
   // Unbinding, renaming and expiry also change the alarm list.
@@ -63,7 +63,7 @@ function useLiveUpdates(): void {
   useEffect(
     () =>
       pushGateway.onSignal((signal) => {
-        dispatch(api.util.invalidateTags([...OUTDATED_TAGS[signal]]));
+        dispatch(api.util.invalidateTags([...INVALIDATED_TAGS[signal]]));
       }),
     [dispatch, pushGateway],
   );

@@ -12,5 +12,5 @@ export function formatAlarmLocation(alarm: AlarmPosition): string {
   const coordinate = getCoordinate(alarm);
   if (coordinate === null) return 'Position unknown';
   const location = alarm.address ?? formatCoordinate(coordinate);
-  return alarm.isLastKnownPosition ? `Last known: ${location}` : location;
+  return alarm.isLastKnownPosition ? `Last known position: ${location}` : location;
 }

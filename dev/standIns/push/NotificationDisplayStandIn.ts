@@ -23,6 +23,10 @@ export class NotificationDisplayStandIn implements NotificationDisplay {
     return true;
   }
 
+  async removeNotification(id: string): Promise<void> {
+    this.dismissNotification({ id });
+  }
+
   async removeAllNotifications(): Promise<void> {
     this.setNotifications([]);
   }
@@ -40,7 +44,7 @@ export class NotificationDisplayStandIn implements NotificationDisplay {
     if (notification.message) this.pressListener?.(notification.message);
   }
 
-  dismissNotification({ id }: LocalNotification): void {
+  dismissNotification({ id }: Pick<LocalNotification, 'id'>): void {
     this.setNotifications(this.notifications.filter((notification) => notification.id !== id));
   }
 

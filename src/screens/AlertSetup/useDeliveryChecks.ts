@@ -78,8 +78,8 @@ const EMAIL_STATES: Record<AlertDelivery['emailBackup'], CheckState> = {
   },
 };
 
-function openSettings(opening: Promise<void>): void {
-  opening.catch(() => showErrorToast('Couldn’t open Settings.'));
+function reportSettingsError(request: Promise<void>): void {
+  request.catch(() => showErrorToast('Couldn’t open Settings.'));
 }
 
 /** The conditions for an alert to arrive, most important first, each with its action. */
@@ -91,9 +91,9 @@ export function useDeliveryChecks(delivery: AlertDelivery): DeliveryCheck[] {
 
   const fixNotifications = (): void => {
     if (permission === 'requestable') void dispatch(requestNotificationPermission());
-    else openSettings(alertSettings.openNotificationSettings());
+    else reportSettingsError(alertSettings.openNotificationSettings());
   };
-  const fixBattery = (): void => openSettings(alertSettings.openBatterySettings());
+  const fixBattery = (): void => reportSettingsError(alertSettings.openBatterySettings());
 
   const checks: DeliveryCheck[] = [
     {

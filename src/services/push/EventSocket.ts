@@ -30,12 +30,12 @@ export class EventSocket {
     const { url, sessionToken, onEvent, onSessionRevoked } = this.options;
     const socket = new WebSocket(url);
     this.socket = socket;
-    this.restartSilenceTimer(CONNECT_TIMEOUT_MS);
+    this.restartIdleTimeout(CONNECT_TIMEOUT_MS);
 
     socket.onopen = () => socket.send(JSON.stringify({ token: sessionToken }));
     socket.onmessage = ({ data }) => {
       this.retryCount = 0;
-      this.restartSilenceTimer(HEARTBEAT_TIMEOUT_MS);
+      this.restartIdleTimeout(HEARTBEAT_TIMEOUT_MS);
       onEvent((JSON.parse(data) as { type: ServerEvent }).type);
     };
     // A failed connection also ends with a close event.
@@ -57,7 +57,7 @@ export class EventSocket {
     if (socket.readyState === WebSocket.OPEN) socket.close();
   }
 
-  private restartSilenceTimer(timeoutMs: number): void {
+  private restartIdleTimeout(timeoutMs: number): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => this.scheduleReconnect(), timeoutMs);
   }

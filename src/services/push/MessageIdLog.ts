@@ -9,23 +9,23 @@ const MAX_ID_COUNT = 200;
  */
 export class MessageIdLog {
   private ids: string[] = [];
-  private readonly loading: Promise<void>;
+  private readonly loadPromise: Promise<void>;
 
   constructor(
     private readonly storage: Storage,
     private readonly storageKey: string,
   ) {
-    this.loading = this.loadIds().catch(() => undefined);
+    this.loadPromise = this.loadIds().catch(() => undefined);
   }
 
   async getIds(): Promise<ReadonlySet<string>> {
-    await this.loading;
+    await this.loadPromise;
     return new Set(this.ids);
   }
 
   /** Resolves to false if the log already held every id. */
   async addIds(ids: string[]): Promise<boolean> {
-    await this.loading;
+    await this.loadPromise;
     const newIds = ids.filter((id) => !this.ids.includes(id));
     if (newIds.length === 0) return false;
     this.ids = [...this.ids, ...newIds].slice(-MAX_ID_COUNT);

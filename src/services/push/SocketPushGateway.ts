@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import type { PushPlatform } from '@/api/generated';
 
 import type { CoreServices } from '../AppServices';
-import { buildSignedOutNotification } from './buildNotification';
+import { buildSignedOutNotification, SIGNED_OUT_NOTIFICATION_ID } from './buildNotification';
 import { Emitter } from './Emitter';
 import { MessageIdLog } from './MessageIdLog';
 import type { BackgroundDelivery, NotificationDisplay } from './notificationDisplay';
@@ -40,18 +40,21 @@ export class SocketPushGateway implements PushGateway {
     this.displayedMessageLog = new MessageIdLog(cacheStorage, 'push.displayedMessageIds');
     this.tapRouter = new TapRouter(display, cacheStorage);
 
-    const resumeIf = (shouldResume: boolean): void => {
+    const resumeDeliveryIf = (shouldResume: boolean): void => {
       if (shouldResume && (this.session || this.identity)) void this.resumeDelivery();
     };
-    connectivity.subscribe(resumeIf);
-    AppState.addEventListener('change', (appState) => resumeIf(appState === 'active'));
+    connectivity.subscribe(resumeDeliveryIf);
+    AppState.addEventListener('change', (appState) => resumeDeliveryIf(appState === 'active'));
   }
 
   // The server reads the user from the session token, so `userId` is not sent.
   async register(_userId: string, token: string, platform: PushPlatform): Promise<void> {
     this.identity = { deviceToken: token, platform };
     this.isUnregistered = false;
-    await this.resumeDelivery();
+    await Promise.all([
+      this.resumeDelivery(),
+      this.options.display.removeNotification(SIGNED_OUT_NOTIFICATION_ID),
+    ]);
   }
 
   async unregister(): Promise<void> {

@@ -1,22 +1,17 @@
 import { isToday } from 'date-fns';
 
-import type { AlarmPayload, PushMessage } from '@/api/generated';
+import type { PushMessage } from '@/api/generated';
 import { ALARM_APPEARANCE } from '@/constants/alarmTypes';
+import { formatAlarmLocation } from '@/utils/alarmText';
 import { formatCalendarDate, formatDate, formatTime } from '@/utils/formatTime';
-import { formatCoordinate, getCoordinate } from '@/utils/geodesy';
 
 import type { LocalNotification } from './notificationDisplay';
+
+export const SIGNED_OUT_NOTIFICATION_ID = 'signedOut';
 
 // A notification can stay on screen for days, so its text never says "today" or "yesterday".
 function formatAlarmTime(ts: string): string {
   return isToday(ts) ? formatTime(ts) : `${formatDate(ts)}, ${formatTime(ts)}`;
-}
-
-function formatAlarmLocation(alarm: AlarmPayload): string {
-  const coordinate = getCoordinate(alarm);
-  const location = alarm.address ?? (coordinate && formatCoordinate(coordinate));
-  if (location === null) return 'Position unknown';
-  return alarm.isLastKnownPosition ? `Last known position: ${location}` : location;
 }
 
 /** A newer server may send a kind or an alarm type that this version lacks; it still displays. */
@@ -66,7 +61,7 @@ export function buildNotification(message: PushMessage): LocalNotification {
 
 export function buildSignedOutNotification(): LocalNotification {
   return {
-    id: 'signedOut',
+    id: SIGNED_OUT_NOTIFICATION_ID,
     title: 'You’ve been signed out',
     body: 'This phone gets no alarms until you sign in again.',
     isUrgent: false,

@@ -6,7 +6,7 @@ export interface LocalNotification {
   title: string;
   subtitle?: string;
   body: string;
-  /** Urgent notifications use the alarm channel on Android and are time-sensitive on iOS. */
+  /** Only urgent notifications sound: on Android's alarm channel, and as time-sensitive on iOS. */
   isUrgent: boolean;
   timestampMs: number;
   /** The message that a tap opens. Without one, a tap only opens the app. */
@@ -16,6 +16,7 @@ export interface LocalNotification {
 export interface NotificationDisplay {
   /** Resolves to false when the system settings forbid the notification. */
   displayNotification(notification: LocalNotification): Promise<boolean>;
+  removeNotification(id: string): Promise<void>;
   removeAllNotifications(): Promise<void>;
   /** Sets the one listener for taps. The system may report a tap more than once. */
   setPressListener(listener: (message: PushMessage) => void): void;

@@ -145,6 +145,14 @@ describe('revoked session', () => {
     expect(phone.display.notifications.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
+  it('has its notice removed by the next sign-in', async () => {
+    await phone.setAppState('background');
+    await revokeSession();
+    phone.api.state.token = await phone.tokenStorage.loadToken();
+    await phone.connect();
+    expect(phone.display.notifications).toEqual([]);
+  });
+
   it('is not assumed from a 401 that a proxy sent', async () => {
     phone.api.overrides.set('GET /push/messages', { status: 401, body: '<html>' });
     await phone.pushMessages();

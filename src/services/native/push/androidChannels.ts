@@ -16,8 +16,9 @@ export const REMINDER_CHANNEL: AndroidChannel = {
   id: 'reminders',
   name: 'Reminders',
   description: 'Service renewals and your account.',
-  importance: AndroidImportance.DEFAULT,
-  sound: 'default',
+  // Silent: a reminder can arrive at midnight, when any sound reads as a theft.
+  importance: AndroidImportance.LOW,
+  vibration: false,
 };
 
 export const CONNECTION_CHANNEL: AndroidChannel = {

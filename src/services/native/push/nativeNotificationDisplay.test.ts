@@ -32,12 +32,15 @@ it('shows an alarm on a high-importance Android channel', async () => {
 });
 
 it.each([
-  [MESSAGE.payload, 'timeSensitive'],
-  [buildExpiryPayload(), 'active'],
-])('gives a $kind its iOS interruption level', async (payload, interruptionLevel) => {
-  const { ios } = await displayMessage({ id: '1', payload });
-  expect(ios).toMatchObject({ interruptionLevel, sound: 'default' });
-});
+  [MESSAGE.payload, 'timeSensitive', 'default'],
+  [buildExpiryPayload(), 'active', undefined],
+])(
+  'gives a $kind its iOS interruption level and sound',
+  async (payload, interruptionLevel, sound) => {
+    const { ios } = await displayMessage({ id: '1', payload });
+    expect([ios.interruptionLevel, ios.sound]).toEqual([interruptionLevel, sound]);
+  },
+);
 
 it('displays a notification that has no subtitle or message', async () => {
   expect(await display.displayNotification(buildSignedOutNotification())).toBe(true);

@@ -44,7 +44,7 @@ function toNotifeeNotification(
       showTimestamp: true,
     },
     ios: {
-      sound: 'default',
+      ...(isUrgent && { sound: 'default' }),
       interruptionLevel: isUrgent ? 'timeSensitive' : 'active',
       foregroundPresentationOptions: { banner: true, list: true, sound: true },
     },
@@ -67,6 +67,8 @@ export const nativeNotificationDisplay: NotificationDisplay = {
     await notifee.displayNotification(toNotifeeNotification(notification, channel.id));
     return true;
   },
+
+  removeNotification: (id) => notifee.cancelDisplayedNotification(id),
 
   removeAllNotifications: () => notifee.cancelDisplayedNotifications(),
 
