@@ -25,7 +25,9 @@ test('a sensitivity reverts after 60 s without an acknowledgement', async ({ pag
 
   await page.getByRole('radio', { name: 'Dull' }).click();
 
-  await expect(page.getByText('Device did not respond')).toBeVisible({ timeout: 80_000 });
+  await expect(page.getByText('Device did not respond', { exact: true })).toBeVisible({
+    timeout: 80_000,
+  });
   await expect(page.getByRole('radio', { name: 'Medium' })).toBeChecked();
 });
 

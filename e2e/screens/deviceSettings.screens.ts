@@ -17,7 +17,9 @@ test('commands', async ({ page, captureScreen }) => {
   await page.getByRole('radio', { name: 'Dull' }).click();
   await captureScreen('device-settings-pending');
 
-  await expect(page.getByText('Device did not respond')).toBeVisible({ timeout: 80_000 });
+  await expect(page.getByText('Device did not respond', { exact: true })).toBeVisible({
+    timeout: 80_000,
+  });
   await captureScreen('device-settings-failed');
 });
 

@@ -12,10 +12,10 @@ const MAX_CAPTURE_COUNT = 3;
  * Runs in the page. Imitates the phone's large text setting with each text's own limit, which
  * react-native-web drops, so the limit is read from the props in React's tree.
  */
-function scaleText(textScale) {
-  function getScale(element) {
-    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    for (let fiber = element[fiberKey]; fiber; fiber = fiber.return) {
+function scaleText(textScale: number) {
+  function getScale(element: HTMLElement) {
+    const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber')) ?? '';
+    for (let fiber = Reflect.get(element, fiberKey); fiber; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       if (allowFontScaling === false) return 1;
       if (maxFontSizeMultiplier) return Math.min(textScale, maxFontSizeMultiplier);
@@ -23,12 +23,10 @@ function scaleText(textScale) {
     return 1;
   }
 
-  for (const element of document.querySelectorAll('[dir=auto], span, input')) {
-    element.unscaledStyle ??= {
-      fontSize: getComputedStyle(element).fontSize,
-      lineHeight: getComputedStyle(element).lineHeight,
-    };
-    for (const [property, value] of Object.entries(element.unscaledStyle)) {
+  for (const element of document.querySelectorAll<HTMLElement>('[dir=auto], span, input')) {
+    for (const property of ['fontSize', 'lineHeight'] as const) {
+      // The data attribute keeps the unscaled value for the next call.
+      const value = (element.dataset[property] ??= getComputedStyle(element)[property]);
       if (value !== 'normal') element.style[property] = `calc(${value} * ${getScale(element)})`;
     }
   }
@@ -40,12 +38,15 @@ export async function captureSettledScreen(page: Page, name: string) {
   const directoryName = `${width}x${height}${TEXT_SCALE === 1 ? '' : `-text-${TEXT_SCALE}x`}`;
   const file = path.join(REPOSITORY_DIRECTORY, 'screenshots', directoryName, `${name}.png`);
 
+  // The server pushes reminders and offline alarms at any moment, and they would cover the header.
+  const style = name.includes('notification') ? '' : '[aria-label=Notifications] { display: none }';
+
   await page.evaluate(() => document.fonts.ready);
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
     await page.waitForTimeout(SETTLE_INTERVAL_MS);
-    const image = await page.screenshot({ path: file, animations: 'disabled' });
+    const image = await page.screenshot({ path: file, style, animations: 'disabled' });
     if (previousImage?.equals(image)) return;
     previousImage = image;
   }

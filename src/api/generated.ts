@@ -89,7 +89,13 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     markAllAlarmsRead: build.mutation<MarkAllAlarmsReadApiResponse, MarkAllAlarmsReadApiArg>({
-      query: () => ({ url: `/alarms/read-all`, method: 'POST' }),
+      query: (queryArg) => ({
+        url: `/alarms/read-all`,
+        method: 'POST',
+        params: {
+          receivedUntil: queryArg.receivedUntil,
+        },
+      }),
     }),
     getAlarm: build.query<GetAlarmApiResponse, GetAlarmApiArg>({
       query: (queryArg) => ({ url: `/alarms/${queryArg.id}` }),
@@ -247,7 +253,9 @@ export type ListAlarmsApiArg = {
   limit?: number;
 };
 export type MarkAllAlarmsReadApiResponse = unknown;
-export type MarkAllAlarmsReadApiArg = void;
+export type MarkAllAlarmsReadApiArg = {
+  receivedUntil?: string | null;
+};
 export type GetAlarmApiResponse = /** status 200 Successful Response */ Alarm;
 export type GetAlarmApiArg = {
   id: string;
@@ -558,6 +566,7 @@ export type AlarmPage = {
   nextCursor: string | null;
   /** For the whole account, whatever the filters. */
   unreadCount: number;
+  serverTime: string;
 };
 export type User = {
   id: string;

@@ -25,26 +25,34 @@ export function Banner({ tone, icon, message, action, isFloating }: BannerProps)
         style={[{ backgroundColor: colors[tint] }, isFloating && shadows.floating]}
       >
         <Icon name={icon} size={20} color={text} />
-        <Text
-          role="alert"
-          aria-live="polite"
-          variant="control"
-          color={text}
-          className="flex-1 py-2.5"
-        >
-          {message}
-        </Text>
-        {action && (
-          <Pressable
-            role="button"
-            onPress={action.onPress}
-            className="min-h-12 min-w-12 items-end justify-center active:opacity-60"
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+          <Text
+            role="alert"
+            aria-live="polite"
+            variant="control"
+            color={text}
+            maxFontSizeMultiplier={1.5}
+            className="shrink grow basis-32 py-2.5"
           >
-            <Text variant="control" color={text} className="underline">
-              {action.label}
-            </Text>
-          </Pressable>
-        )}
+            {message}
+          </Text>
+          {action && (
+            <Pressable
+              role="button"
+              onPress={action.onPress}
+              className="min-h-12 min-w-12 items-end justify-center active:opacity-60"
+            >
+              <Text
+                variant="control"
+                color={text}
+                maxFontSizeMultiplier={1.5}
+                className="underline"
+              >
+                {action.label}
+              </Text>
+            </Pressable>
+          )}
+        </View>
       </View>
     </Animated.View>
   );

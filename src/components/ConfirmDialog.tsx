@@ -26,7 +26,8 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <ModalSheet title={title} onClose={onCancel}>
+    // A request that is under way cannot be cancelled.
+    <ModalSheet title={title} onClose={() => !isLoading && onCancel()}>
       <Text color="muted" className="pb-1">
         {message}
       </Text>
@@ -34,7 +35,7 @@ export function ConfirmDialog({
         <Banner tone="danger" icon="alert-circle" message={errorMessage} />
       )}
       <Button variant="danger" label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
-      <Button variant="secondary" label="Cancel" onPress={onCancel} />
+      <Button variant="secondary" label="Cancel" isDisabled={isLoading} onPress={onCancel} />
     </ModalSheet>
   );
 }

@@ -30,11 +30,11 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="strong" color={titleColor}>
+        <Text variant="strong" color={titleColor} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.7}>
             {subtitle}
           </Text>
         )}

@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; caption?: string }[];
   value: Value | null;
   onChange: (value: Value) => void;
   isDisabled?: boolean;
@@ -22,7 +22,7 @@ export function SegmentedControl<Value>({
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      className="flex-row rounded-field bg-control px-1"
+      className={`flex-row rounded-field bg-control px-1 ${isDisabled ? 'opacity-70' : 'opacity-100'}`}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -30,6 +30,8 @@ export function SegmentedControl<Value>({
           <Pressable
             key={option.label}
             role="radio"
+            aria-label={option.label}
+            accessibilityHint={option.caption}
             aria-checked={isSelected}
             disabled={isDisabled}
             onPress={() => onChange(option.value)}
@@ -46,6 +48,15 @@ export function SegmentedControl<Value>({
               >
                 {option.label}
               </Text>
+              {option.caption !== undefined && (
+                <Text
+                  variant="caption"
+                  color={isSelected ? 'mutedOnInk' : 'muted'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {option.caption}
+                </Text>
+              )}
             </View>
           </Pressable>
         );

@@ -56,12 +56,12 @@ export function useAvatarFlow(imei?: string): AvatarFlow {
     showStep,
     uploadImage,
 
-    open() {
+    openPicker() {
       controllerRef.current = new AbortController();
       setStep({ name: 'source' });
     },
 
-    close() {
+    closePicker() {
       controllerRef.current.abort();
       setStep(null);
     },

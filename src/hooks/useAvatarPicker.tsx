@@ -26,7 +26,7 @@ export function useAvatarPicker({ imei }: { imei?: string } = {}): AvatarPicker 
 
   // One sheet stays up through all steps: iOS cannot present its picker while a Modal closes.
   const pickerSheet = step && (
-    <ModalSheet title={isForAccount ? 'Your photo' : 'Bike photo'} onClose={flow.close}>
+    <ModalSheet title={isForAccount ? 'Your photo' : 'Bike photo'} onClose={flow.closePicker}>
       {(step.name === 'source' || step.name === 'library') && (
         <>
           <FormNotice isOnline={isOnline} />
@@ -45,5 +45,5 @@ export function useAvatarPicker({ imei }: { imei?: string } = {}): AvatarPicker 
     </ModalSheet>
   );
 
-  return { openPicker: flow.open, pickerSheet };
+  return { openPicker: flow.openPicker, pickerSheet };
 }

@@ -25,8 +25,7 @@ export function useCommandFailureNotice(): void {
       for (const { id, state } of latestCommands) {
         const wasSent = sentCommandIds.current.delete(id);
         if (state === 'sent') sentCommandIds.current.add(id);
-        if (state === 'failed' && wasSent)
-          showErrorToast(`Your change to ${nickname} didn’t go through.`);
+        if (state === 'failed' && wasSent) showErrorToast(`${nickname}: Device did not respond`);
       }
     }
   }, [devices]);

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
+import { useCachedExpiry } from '@/hooks/useCachedExpiry';
 import { useCommandFailureNotice } from '@/hooks/useCommandFailureNotice';
 import { usePushGateway } from '@/hooks/usePushGateway';
 import { useUnreadAlarmCount } from '@/hooks/useUnreadAlarmCount';
@@ -20,6 +21,7 @@ export function TabNavigator(): ReactElement {
   api.useGetAccountQuery();
   api.useGetServerConfigQuery();
   api.useListDevicesQuery();
+  useCachedExpiry();
   usePushGateway();
   useCommandFailureNotice();
   useFirstDeviceRedirect();

@@ -5,11 +5,15 @@ import { api } from '@/api/api';
 import type { Alarm, AlarmType } from '@/api/generated';
 import { keepFirstPage, mergeFirstPage, type AlarmList } from '@/utils/alarmList';
 
+import { devicesExpired } from './devicesSlice';
+
 export type AlarmFilter = AlarmType | 'all';
 
 interface AlarmsState {
   lists: Partial<Record<AlarmFilter, AlarmList<Alarm>>>;
   unreadCount: number;
+  /** The server's time when `unreadCount` was read. */
+  countedAt?: string;
 }
 
 const initialState: AlarmsState = { lists: {}, unreadCount: 0 };
@@ -33,6 +37,13 @@ function markAsRead(state: AlarmsState, isAffected: (alarm: Alarm) => boolean): 
   }));
 }
 
+function removeAlarms(state: AlarmsState, isRemoved: (alarm: Alarm) => boolean): void {
+  updateLists(state, (list) => ({
+    ...list,
+    items: list.items.filter((alarm) => !isRemoved(alarm)),
+  }));
+}
+
 export const alarmsSlice = createSlice({
   name: 'alarms',
   initialState,
@@ -46,6 +57,9 @@ export const alarmsSlice = createSlice({
   extraReducers: (builder) => {
     const { listAlarms, markAlarmRead, markAllAlarmsRead, listDevices } = api.endpoints;
     builder
+      .addCase(devicesExpired, (state, { payload: imeis }) => {
+        removeAlarms(state, ({ imei }) => imeis.includes(imei));
+      })
       .addMatcher(listAlarms.matchFulfilled, (state, { payload, meta }) => {
         const { type, cursor } = meta.arg.originalArgs;
         const filter = type ?? 'all';
@@ -58,7 +72,10 @@ export const alarmsSlice = createSlice({
             nextCursor: payload.nextCursor,
           };
         }
-        if (filter === 'all' && !cursor) state.unreadCount = payload.unreadCount;
+        if (filter === 'all' && !cursor) {
+          state.unreadCount = payload.unreadCount;
+          state.countedAt = payload.serverTime;
+        }
       })
       .addMatcher(markAlarmRead.matchFulfilled, (state, { meta }) => {
         markAsRead(state, (alarm) => alarm.id === meta.arg.originalArgs.id);
@@ -71,10 +88,7 @@ export const alarmsSlice = createSlice({
         const activeImeis = new Set(
           devices.filter((device) => !device.isExpired).map(({ imei }) => imei),
         );
-        updateLists(state, (list) => ({
-          ...list,
-          items: list.items.filter(({ imei }) => activeImeis.has(imei)),
-        }));
+        removeAlarms(state, ({ imei }) => !activeImeis.has(imei));
       });
   },
   selectors: {
@@ -90,9 +104,9 @@ export const { selectCachedAlarm } = alarmsSlice.selectors;
 
 /** Writes only the first page of the unfiltered list to the cache storage. */
 export const alarmsPersistTransform = createTransform(
-  ({ lists: { all }, unreadCount }: AlarmsState): AlarmsState => ({
+  ({ lists: { all }, ...counts }: AlarmsState): AlarmsState => ({
     lists: all ? { all: keepFirstPage(all) } : {},
-    unreadCount,
+    ...counts,
   }),
   null,
   { whitelist: [alarmsSlice.name] },

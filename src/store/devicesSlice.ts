@@ -16,10 +16,17 @@ function findDevice(state: DevicesState, imei: string | null): Device | undefine
   return state.items?.find((device) => device.imei === imei);
 }
 
+function markAsExpired(device: Device | undefined): void {
+  if (device) Object.assign(device, { isExpired: true, lat: null, lng: null, address: null });
+}
+
 export const devicesSlice = createSlice({
   name: 'devices',
   initialState,
   reducers: {
+    devicesExpired: (state, { payload: imeis }: PayloadAction<string[]>) => {
+      for (const imei of imeis) markAsExpired(findDevice(state, imei));
+    },
     deviceSelected: (state, { payload: imei }: PayloadAction<string>) => {
       state.selectedImei = imei;
     },
@@ -53,10 +60,8 @@ export const devicesSlice = createSlice({
         ];
       })
       .addMatcher(getPosition.matchRejected, (state, { payload, meta }) => {
-        const device = findDevice(state, meta.arg.originalArgs.imei);
-        if (device && hasErrorCode(payload, 'service_expired')) {
-          Object.assign(device, { isExpired: true, lat: null, lng: null, address: null });
-        }
+        if (hasErrorCode(payload, 'service_expired'))
+          markAsExpired(findDevice(state, meta.arg.originalArgs.imei));
       });
   },
   selectors: {
@@ -66,5 +71,5 @@ export const devicesSlice = createSlice({
   },
 });
 
-export const { deviceSelected } = devicesSlice.actions;
+export const { deviceSelected, devicesExpired } = devicesSlice.actions;
 export const { selectDevices, selectDevice, selectSelectedDevice } = devicesSlice.selectors;

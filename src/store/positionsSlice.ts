@@ -5,6 +5,8 @@ import { api } from '@/api/api';
 import { hasErrorCode } from '@/api/errors';
 import type { DevicePosition } from '@/api/generated';
 
+import { devicesExpired } from './devicesSlice';
+
 export interface PositionSnapshot {
   position: DevicePosition;
   /** The phone's clock at receipt. Only differences from it are used, so its offset cancels out. */
@@ -29,6 +31,9 @@ export const positionsSlice = createSlice({
   extraReducers: (builder) => {
     const { getPosition, listDevices, unbindDevice } = api.endpoints;
     builder
+      .addCase(devicesExpired, (state, { payload: imeis }) => {
+        for (const imei of imeis) delete state[imei];
+      })
       .addMatcher(isRehydrateAction, (state, { payload }) => {
         for (const [imei, snapshot] of Object.entries(payload?.positions ?? {})) {
           state[imei] = { ...snapshot, isRestored: true };

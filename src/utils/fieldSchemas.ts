@@ -59,3 +59,8 @@ export const newPasswordSchema = z
     (text) => countCharacters(text) <= PASSWORD_MAX_LENGTH,
     `Use ${PASSWORD_MAX_LENGTH} characters or fewer.`,
   );
+
+export const mailedCodeSchema = z
+  .string()
+  .overwrite((text) => text.normalize('NFKC').replace(/\D/g, ''))
+  .length(6, 'Enter the 6-digit code.');

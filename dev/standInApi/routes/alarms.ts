@@ -16,6 +16,7 @@ export const alarmRoutes: Routes = {
       items: alarms.slice(startIndex, endIndex),
       nextCursor: endIndex < alarms.length ? alarms[endIndex - 1]!.id : null,
       unreadCount: state.alarms.filter(({ read }) => !read).length,
+      serverTime: new Date().toISOString(),
     };
     return { status: 200, body };
   },

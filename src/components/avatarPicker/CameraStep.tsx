@@ -55,7 +55,7 @@ export function CameraStep({ flow, initialFacing }: CameraStepProps): ReactEleme
         isLoading={isCapturing}
         onPress={takePhoto}
       />
-      <Button variant="secondary" label="Cancel" onPress={flow.close} />
+      <Button variant="secondary" label="Cancel" onPress={flow.closePicker} />
     </>
   );
 }

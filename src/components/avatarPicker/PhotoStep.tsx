@@ -61,7 +61,7 @@ export function PhotoStep({ flow, step, isOnline }: PhotoStepProps): ReactElemen
       {step.name === 'uploading' && (
         <>
           <UploadProgress progress={flow.progress} />
-          <Button variant="secondary" label="Cancel" onPress={flow.close} />
+          <Button variant="secondary" label="Cancel" onPress={flow.closePicker} />
         </>
       )}
       {step.name === 'failed' && (
@@ -70,7 +70,7 @@ export function PhotoStep({ flow, step, isOnline }: PhotoStepProps): ReactElemen
           {step.canRetry && (
             <Button icon="refresh" label="Try again" isDisabled={!isOnline} onPress={uploadImage} />
           )}
-          <Button variant="secondary" label="Choose another photo" onPress={flow.open} />
+          <Button variant="secondary" label="Choose another photo" onPress={flow.openPicker} />
         </>
       )}
     </>

@@ -49,7 +49,7 @@ export function SourceStep({
           onPress={isPicking ? undefined : flow.openLibrary}
         />
       </View>
-      <Button variant="secondary" label="Cancel" onPress={flow.close} />
+      <Button variant="secondary" label="Cancel" onPress={flow.closePicker} />
     </>
   );
 }

@@ -15,8 +15,8 @@ export interface AvatarFlow {
   step: AvatarStep | null;
   /** The sent share of the upload, from 0 to 1. */
   progress: number;
-  open: () => void;
-  close: () => void;
+  openPicker: () => void;
+  closePicker: () => void;
   showStep: (step: AvatarStep) => void;
   openCamera: () => Promise<void>;
   openLibrary: () => Promise<void>;

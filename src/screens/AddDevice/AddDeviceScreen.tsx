@@ -6,7 +6,7 @@ import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { ScreenProps } from '@/navigation/types';
-import { countCharacters, NICKNAME_MAX_LENGTH } from '@/utils/fieldSchemas';
+import { NICKNAME_MAX_LENGTH } from '@/utils/fieldSchemas';
 import { formatImei, IMEI_LENGTH, normalizeImei } from '@/utils/imei';
 
 import { ScannerCard } from './ScannerCard';
@@ -14,7 +14,7 @@ import { useAddDeviceForm } from './useAddDeviceForm';
 
 export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): ReactElement {
   const form = useAddDeviceForm();
-  const [imei, nickname] = useWatch({ control: form.control, name: ['imei', 'nickname'] });
+  const imei = useWatch({ control: form.control, name: 'imei' });
 
   function fillScannedImei(scannedImei: string): void {
     form.setValue('imei', formatImei(scannedImei), { shouldValidate: true });
@@ -54,7 +54,7 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): React
         label="Nickname"
         icon="motorbike"
         placeholder="What you call the bike"
-        counter={`${countCharacters(nickname.trim())}/${NICKNAME_MAX_LENGTH}`}
+        characterLimit={NICKNAME_MAX_LENGTH}
         autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}

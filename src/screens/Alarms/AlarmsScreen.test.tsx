@@ -65,7 +65,7 @@ describe('rows', () => {
   it.each([
     [{}, '14 Market Street, Eastmoor'],
     [{ address: null }, '52.04043, -0.76021'],
-    [{ isLastKnownPosition: true }, 'Last known: 14 Market Street, Eastmoor'],
+    [{ isLastKnownPosition: true }, 'Last known position: 14 Market Street, Eastmoor'],
     [{ address: null, lat: null, lng: null }, 'Position unknown'],
   ])('shows the type, time and location of %j', async (overrides, expectedLocation) => {
     await openAlarms([buildAlarm(overrides)]);

@@ -7,18 +7,17 @@ import type { EmailConfirmationRequest } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { userReceived } from '@/store/accountSlice';
 import { useAppDispatch } from '@/store/hooks';
 import { showErrorToast, showSuccessToast } from '@/utils/feedback';
+import { mailedCodeSchema } from '@/utils/fieldSchemas';
 
 import { EmailBackupLayout } from './EmailBackupLayout';
 
 const codeFormSchema = z.object({
-  code: z
-    .string()
-    .overwrite((text) => text.normalize('NFKC').replace(/\D/g, ''))
-    .length(6, 'Enter the 6-digit code.'),
+  code: mailedCodeSchema,
 });
 
 interface CodeStepProps {
@@ -58,12 +57,7 @@ export function CodeStep({ email, request, onBack, onConfirmed }: CodeStepProps)
       onBack={onBack}
       footer={
         <>
-          <Button
-            label="Confirm"
-            isDisabled={!form.isOnline}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
+          <SubmitButton label="Confirm" form={form} />
           <Button
             variant="plain"
             label="Send a new code"

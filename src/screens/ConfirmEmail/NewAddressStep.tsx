@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 
 import { api } from '@/api/api';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { currentPasswordSchema, emailSchema } from '@/utils/fieldSchemas';
 
@@ -38,14 +38,7 @@ export function NewAddressStep({ onBack, onCodeSent }: NewAddressStepProps): Rea
     <EmailBackupLayout
       heading="Where should alarms go?"
       onBack={onBack}
-      footer={
-        <Button
-          label="Send code"
-          isDisabled={!form.isOnline}
-          isLoading={form.isSubmitting}
-          onPress={form.submitForm}
-        />
-      }
+      footer={<SubmitButton label="Send code" form={form} />}
     >
       <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
       <FormField

@@ -63,7 +63,7 @@ describe('commands', () => {
     await pressControl(getOption('Dull'));
     await pressButton('Back');
     await advanceTime(63_100);
-    expect(screen.getByText('Your change to Street Triple didn’t go through.')).toBeOnTheScreen();
+    expect(screen.getByText('Street Triple: Device did not respond')).toBeOnTheScreen();
   });
 
   it('is still Pending after a restart', async () => {
@@ -72,6 +72,22 @@ describe('commands', () => {
     await pressButton('Settings');
     expect(getSwitch('ACC disarm')).toBeChecked();
     expect(screen.getByText('Pending')).toBeOnTheScreen();
+  });
+
+  it('no longer shows a failure a day later', async () => {
+    await pressControl(getOption('Dull'));
+    await advanceTime(63_100);
+    await pressButton('Back');
+    jest.setSystemTime(Date.now() + 24 * 3_600_000);
+    await pressButton('Settings');
+    expect(screen.queryByText('Device did not respond')).not.toBeOnTheScreen();
+  });
+
+  it('says that the server cannot be reached while one is pending', async () => {
+    await pressControl(getOption('Dull'));
+    app.api.isReachable = false;
+    await advanceTime(3_100);
+    expect(screen.getByText('No connection to Sidestand.')).toBeOnTheScreen();
   });
 
   it('blocks a second change while one is pending', async () => {
@@ -143,6 +159,14 @@ describe('unbind', () => {
     await pressButton('Unbind');
     await pressButton('Unbind and delete');
     expect(screen.getByText('Add your first device')).toBeOnTheScreen();
+  });
+
+  it('cannot be cancelled once the request is under way', async () => {
+    app.api.delaysMs.set('DELETE /devices/:id', 3_000);
+    await pressButton('Unbind');
+    await pressButton('Unbind and delete');
+    await advanceTime(100);
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
   });
 
   it('shows a failure in the dialog', async () => {

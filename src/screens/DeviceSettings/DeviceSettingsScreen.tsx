@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { api } from '@/api/api';
+import { hasErrorCode } from '@/api/errors';
+import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { DeviceGoneView } from '@/components/DeviceGoneView';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -20,14 +23,25 @@ export function DeviceSettingsScreen({
   route,
 }: ScreenProps<'DeviceSettings'>): ReactElement {
   const device = useDevice(route.params.imei);
-  const isOffline = !useIsOnline();
+  const isOnline = useIsOnline();
+  const { error, refetch } = api.useListDevicesQuery();
+  const isUnreachable = isOnline && hasErrorCode(error, 'network_error');
+  const isOffline = !isOnline || isUnreachable;
   const openHome = (): void => navigation.popTo('Tabs', { screen: 'Home' });
 
   return (
     <ScrollScreen title="Device Settings" onBack={navigation.goBack}>
       {device ? (
         <>
-          {isOffline && <OfflineBanner />}
+          {!isOnline && <OfflineBanner />}
+          {isUnreachable && (
+            <Banner
+              tone="neutral"
+              icon="cloud-off-outline"
+              message="No connection to Sidestand."
+              action={{ label: 'Retry', onPress: refetch }}
+            />
+          )}
           <IdentityCard device={device} />
           <TrackerSettingsCard device={device} isDisabled={isOffline} />
           <Card title="Alert me about">

@@ -3,13 +3,13 @@ import { z } from 'zod';
 
 import { api } from '@/api/api';
 import type { Device } from '@/api/generated';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
 import { ModalSheet } from '@/components/ModalSheet';
+import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { playSuccessHaptic } from '@/utils/feedback';
-import { nicknameSchema } from '@/utils/fieldSchemas';
+import { NICKNAME_MAX_LENGTH, nicknameSchema } from '@/utils/fieldSchemas';
 
 const renameSchema = z.object({ nickname: nicknameSchema });
 
@@ -32,24 +32,19 @@ export function RenameSheet({
   });
 
   return (
-    <ModalSheet title="Rename" onClose={onClose}>
+    <ModalSheet title="Rename" onClose={onClose} onShow={() => form.setFocus('nickname')}>
       <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
       <FormField
-        autoFocus
         control={form.control}
         name="nickname"
         label="Nickname"
         icon="motorbike"
+        characterLimit={NICKNAME_MAX_LENGTH}
         autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
-      <Button
-        label="Save"
-        isDisabled={!form.isOnline}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton label="Save" form={form} />
     </ModalSheet>
   );
 }

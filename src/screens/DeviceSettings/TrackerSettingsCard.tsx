@@ -11,14 +11,30 @@ import { Text } from '@/components/Text';
 import { Toggle } from './Toggle';
 import { useCommandSetting } from './useCommandSetting';
 
-const SENSITIVITY_OPTIONS: { value: Sensitivity; label: string; description: string }[] = [
-  { value: 'sensitive', label: 'Sensitive', description: 'Alarms after 2 seconds of vibration.' },
+const SENSITIVITY_OPTIONS: {
+  value: Sensitivity;
+  label: string;
+  caption: string;
+  description: string;
+}[] = [
+  {
+    value: 'sensitive',
+    label: 'Sensitive',
+    caption: '2 s',
+    description: 'Alarms after 2 seconds of vibration.',
+  },
   {
     value: 'medium',
     label: 'Medium',
+    caption: '5 s',
     description: 'Alarms after 5 seconds of continuous vibration.',
   },
-  { value: 'dull', label: 'Dull', description: 'Alarms after 8 seconds of continuous vibration.' },
+  {
+    value: 'dull',
+    label: 'Dull',
+    caption: '8 s',
+    description: 'Alarms after 8 seconds of continuous vibration.',
+  },
 ];
 
 interface CommandSectionProps {

@@ -14,16 +14,13 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useAppDispatch } from '@/store/hooks';
 import { startSession } from '@/store/sessionThunks';
 import { showErrorToast, showInfoToast, showSuccessToast } from '@/utils/feedback';
-import { newPasswordSchema } from '@/utils/fieldSchemas';
+import { mailedCodeSchema, newPasswordSchema } from '@/utils/fieldSchemas';
 import { getPhoneRegion } from '@/utils/phoneRegion';
 
 import { useRequestResetCode } from './useRequestResetCode';
 
 const resetFormSchema = z.object({
-  code: z
-    .string()
-    .overwrite((text) => text.normalize('NFKC').replace(/\D/g, ''))
-    .length(6, 'Enter the 6-digit code.'),
+  code: mailedCodeSchema,
   newPassword: newPasswordSchema,
 });
 

@@ -33,6 +33,15 @@ describe('track', () => {
     },
   );
 
+  it('appears within 30 s when the bike starts to move', async () => {
+    app = createAppWithTrack([]);
+    await openHistoryTrack(app);
+    await advanceTime(100);
+    setTrack(app, [NOON_TRIP]);
+    await advanceTime(30_100);
+    expect(app.services.map.getLines('Trip line')).toEqual([NOON_TRIP.points]);
+  });
+
   it('draws one line per segment', async () => {
     await openHistoryTrack(app);
     expect(app.services.map.getLines('Trip line')).toEqual([MORNING_TRIP.points, NOON_TRIP.points]);

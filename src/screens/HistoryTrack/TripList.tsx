@@ -32,6 +32,12 @@ function TripCard({ title, subtitle, isSelected, onPress }: TripCardProps): Reac
   );
 }
 
+function summarizeTrips(track: Track): string {
+  const tripCount = track.segments.filter(({ points }) => points.length > 1).length;
+  if (tripCount === 0) return `${track.segments.length} positions`;
+  return `${tripCount} ${tripCount === 1 ? 'trip' : 'trips'} · ${formatTrackDistance(track)}`;
+}
+
 interface TripListProps {
   track: Track;
   /** Undefined while the whole track is shown. */
@@ -51,7 +57,7 @@ export function TripList({ track, selectedTrip, onSelect }: TripListProps): Reac
     >
       <TripCard
         title="All trips"
-        subtitle={`${track.segments.length} trips · ${formatTrackDistance(track)}`}
+        subtitle={summarizeTrips(track)}
         isSelected={selectedTrip === undefined}
         onPress={() => onSelect(undefined)}
       />

@@ -41,8 +41,7 @@ export function DeleteAccountRow(): ReactElement {
           isLoading={deletion.isLoading}
           errorMessage={deletion.error && getErrorMessage(deletion.error)}
           onConfirm={confirmDeletion}
-          // A request that is under way cannot be taken back.
-          onCancel={() => setIsOpen(deletion.isLoading)}
+          onCancel={() => setIsOpen(false)}
         />
       )}
     </>

@@ -8,7 +8,7 @@ import { ModalSheet } from '@/components/ModalSheet';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
 import { playSuccessHaptic } from '@/utils/feedback';
-import { countCharacters, DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/utils/fieldSchemas';
+import { DISPLAY_NAME_MAX_LENGTH, displayNameSchema } from '@/utils/fieldSchemas';
 
 const nameFormSchema = z.object({ displayName: displayNameSchema });
 
@@ -30,15 +30,14 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
   });
 
   return (
-    <ModalSheet title="Edit name" onClose={onClose}>
+    <ModalSheet title="Edit name" onClose={onClose} onShow={() => form.setFocus('displayName')}>
       <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
       <FormField
-        autoFocus
         control={form.control}
         name="displayName"
         label="Your name"
         icon="account-outline"
-        counter={`${countCharacters(form.watch('displayName'))}/${DISPLAY_NAME_MAX_LENGTH}`}
+        characterLimit={DISPLAY_NAME_MAX_LENGTH}
         autoCapitalize="words"
         autoComplete="name"
         enterKeyHint="done"

@@ -3,10 +3,10 @@ import { Pressable } from 'react-native';
 
 import { api } from '@/api/api';
 import { AuthLayout } from '@/components/AuthLayout';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
 import { IdentifierField } from '@/components/IdentifierField';
+import { SubmitButton } from '@/components/SubmitButton';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -48,12 +48,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           <Text variant="control">Forgot password?</Text>
         </Pressable>
       )}
-      <Button
-        label="Sign in"
-        isDisabled={!form.isOnline}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton label="Sign in" form={form} />
     </AuthLayout>
   );
 }

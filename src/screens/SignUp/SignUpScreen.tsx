@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { AuthLayout } from '@/components/AuthLayout';
-import { Button } from '@/components/Button';
 import { FormField } from '@/components/FormField';
 import { FormNotice } from '@/components/FormNotice';
 import { IdentifierField } from '@/components/IdentifierField';
+import { SubmitButton } from '@/components/SubmitButton';
 import type { ScreenProps } from '@/navigation/types';
 import { PASSWORD_MIN_LENGTH } from '@/utils/fieldSchemas';
 
@@ -47,12 +47,7 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
       />
-      <Button
-        label="Create account"
-        isDisabled={!form.isOnline}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
+      <SubmitButton label="Create account" form={form} />
     </AuthLayout>
   );
 }
