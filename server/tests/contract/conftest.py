@@ -5,7 +5,7 @@ import pytest
 
 from tests.account.smtp_server import SmtpServer
 from tests.contract.operations import create_account
-from tests.faults.server_process import ServerProcess
+from tests.faults.server_process import ServerProcess, build_mail_variables
 from tests.support.command_receiver import CommandReceiver
 from tests.support.databases import create_database
 
@@ -20,7 +20,7 @@ def shared_database_url(template_database_url):
 def server(shared_database_url, tmp_path_factory):
     smtp_server = SmtpServer()
     smtp_server.start()
-    mail_variables = {"SMTP_URL": smtp_server.url, "MAIL_FROM": "alerts@example.com"}
+    mail_variables = build_mail_variables(smtp_server)
     directory = tmp_path_factory.mktemp("server")
     with (
         CommandReceiver() as receiver,

@@ -93,6 +93,7 @@ def build_request(operation_id, account):
             "cursor": f"{'9' * 17}_{'f' * 32}",
             "limit": 10,
         },
+        "mark_all_alarms_read": {"receivedUntil": "2099-01-01T00:00:00Z"},
     }
     return {
         "path": account.get_path_parameters(path),

@@ -45,8 +45,8 @@ def unauthorized_callers(server, shared_account):
 
 
 def read_account_state(account):
-    paths = ("/account", "/devices", "/alarms", "/push/messages")
-    return [account.rider.get_json(path) for path in paths]
+    paths = ("/account", "/devices", "/push/messages")
+    return [account.rider.list_alarms(), *map(account.rider.get_json, paths)]
 
 
 @pytest.mark.parametrize("operation_id", PROTECTED_OPERATIONS)

@@ -43,7 +43,8 @@ def test_extreme_value_causes_no_server_error(account, reset_rate_limits, operat
         reset_rate_limits()
         return send_request(caller, operation_id, request).status_code
 
-    variants = generate_variants(build_request(operation_id, account))
+    variants = list(generate_variants(build_request(operation_id, account)))
+    assert variants, f"build_request has no fields for {operation_id}"
     assert [description for description, request in variants if get_status(request) >= 500] == []
     # What was accepted must also be readable.
     assert [account.rider.get(path).status_code for path in READ_PATHS] == [200] * len(READ_PATHS)

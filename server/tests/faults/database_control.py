@@ -57,10 +57,10 @@ class DatabaseControl:
             self.connection.execute("SELECT pg_advisory_unlock(1)")
 
     @contextmanager
-    def lock_devices(self):
-        """Queue everything that locks a device, so that all of it resumes at the same moment."""
+    def lock_table(self, table_name, mode):
+        """Queue the statements that conflict with `mode`. They all resume at the same moment."""
         with self.connection.transaction():
-            self.connection.execute("LOCK TABLE devices IN EXCLUSIVE MODE")
+            self.connection.execute(f"LOCK TABLE {table_name} IN {mode} MODE")
             yield
 
     @contextmanager

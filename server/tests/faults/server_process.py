@@ -94,6 +94,10 @@ class ServerProcess:
             yield socket
 
 
+def build_mail_variables(smtp_server):
+    return {"SMTP_URL": smtp_server.url, "MAIL_FROM": "alerts@example.com"}
+
+
 def wait_for_signal(socket, signal_type):
     """Read `socket` up to and including the next message of `signal_type`."""
     wait_until(

@@ -5,8 +5,9 @@ from contextlib import ExitStack
 
 import pytest
 
+from tests.contract.operations import OPERATIONS, build_request, create_account, send_request
 from tests.faults.ingest import IMEIS, RECORD_KINDS, build_batches, post_batch, post_until_stored
-from tests.faults.server_process import wait_for_signal
+from tests.faults.server_process import build_mail_variables, wait_for_signal
 from tests.faults.waiting import wait_until
 from tests.support.clients import build_ingest_result, get_error
 
@@ -53,6 +54,36 @@ def test_repeated_connection_loss_under_load_loses_no_acknowledged_record(
     assert row_counts == [400, 400, 400]
 
 
+def test_connection_lost_while_reading_a_track_is_a_503(server, database_control, executor):
+    account = create_account(server)
+    with database_control.lock_table("positions", "ACCESS EXCLUSIVE"):
+        parts = build_request("get_track", account)
+        request = executor.submit(send_request, account.rider, "get_track", parts)
+        database_control.wait_until_blocked()
+
+        database_control.drop_connections()
+
+    assert get_error(request.result()) == UNAVAILABLE
+
+
+def test_every_operation_that_needs_the_database_is_a_503_during_an_outage(
+    start_servers, database_control, smtp_server
+):
+    [server] = start_servers(**build_mail_variables(smtp_server))
+    account = create_account(server)
+    names = OPERATIONS.keys() - {"get_avatar", "get_server_config"}
+
+    def call_operation(name):
+        caller = account.get_caller(OPERATIONS[name][1])
+        return send_request(caller, name, build_request(name, account))
+
+    with database_control.cause_outage():
+        errors = {name: get_error(call_operation(name)) for name in names}
+
+    # In particular no 401, which would sign the phone out.
+    assert errors == dict.fromkeys(names, UNAVAILABLE)
+
+
 def test_read_only_database_is_a_503_until_it_accepts_writes(server, fleet_owner, database_control):
     [batch] = build_batches(server.platform, "alarms", batch_count=1)
     with database_control.refuse_writes():
@@ -68,8 +99,6 @@ def test_open_socket_signals_an_alarm_after_an_outage(server, fleet_owner, datab
     with server.open_socket(fleet_owner) as socket:
         with database_control.cause_outage():
             assert get_error(post_batch(server.platform, "alarms", batch)) == UNAVAILABLE
-            # A 401 would sign the phone out.
-            assert get_error(fleet_owner.get("/push/messages")) == UNAVAILABLE
         # The last of the signals with which the server makes up for those that it may have missed.
         wait_for_signal(socket, "devicesChanged")
 

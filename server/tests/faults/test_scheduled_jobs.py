@@ -6,22 +6,14 @@ from datetime import timedelta
 import pytest
 
 from sidestand.clock import get_system_time
-from tests.account.smtp_server import SmtpServer
 from tests.faults.ingest import IMEIS, bind_devices
+from tests.faults.server_process import build_mail_variables
 from tests.faults.waiting import wait_until
 
 # Offline alarms, command timeouts, expiry reminders and backup mail. The timeouts queue the
 # commands that the delivery job posts.
 DEVICE_LOCKING_JOB_COUNT = 4
 EFFECTS = ("offline alarm", "offline push", "expiry reminder", "restore command", "backup mail")
-
-
-@pytest.fixture
-def smtp_server():
-    server = SmtpServer()
-    server.start()
-    yield server
-    server.stop()
 
 
 @pytest.fixture
@@ -67,8 +59,8 @@ def count_effects(overdue_owner, command_receiver, smtp_server):
 def test_each_job_has_its_effect_once(count_effects, start_servers, database_control, smtp_server):
     expected = Counter((effect, imei) for effect in EFFECTS for imei in IMEIS)
 
-    with database_control.lock_devices():
-        servers = start_servers(2, SMTP_URL=smtp_server.url, MAIL_FROM="alerts@example.com")
+    with database_control.lock_table("devices", "EXCLUSIVE"):
+        servers = start_servers(2, **build_mail_variables(smtp_server))
         database_control.wait_until_blocked(len(servers) * DEVICE_LOCKING_JOB_COUNT)
 
     wait_until(lambda: count_effects() >= expected, "every job has had its effect")
