@@ -4,7 +4,7 @@ from contextlib import ExitStack
 import psycopg
 import pytest
 
-from tests.account.smtp_server import SmtpServer
+from tests.account.conftest import smtp_server  # noqa: F401
 from tests.faults.database_control import DatabaseControl
 from tests.faults.ingest import bind_devices
 from tests.faults.server_process import ServerProcess
@@ -15,14 +15,6 @@ from tests.support.clients import sign_up
 def database_control(database_url):
     with psycopg.connect(database_url, autocommit=True) as connection:
         yield DatabaseControl(connection)
-
-
-@pytest.fixture
-def smtp_server():
-    server = SmtpServer()
-    server.start()
-    yield server
-    server.stop()
 
 
 @pytest.fixture
