@@ -15,9 +15,9 @@ from sidestand.gateways.tracker_platform import create_platform_client
 from sidestand.services.ingest.position_writer import PositionWriter
 from sidestand.signal_hub import SignalHub
 
-# At the default of 700, one batch of positions starts several garbage collections, and the full
+# At the default thresholds, one batch of positions starts several garbage collections, and the full
 # ones among them pause a worker that has many sockets for about 100 ms.
-GC_THRESHOLD = 20_000
+GC_THRESHOLDS = (20_000, 2, 2)
 
 
 @dataclass(frozen=True)
@@ -34,7 +34,7 @@ class ServerContext:
 @asynccontextmanager
 async def open_context(settings: Settings, clock: Clock) -> AsyncIterator[ServerContext]:
     """Connections open lazily, so a worker starts even while the database is down."""
-    gc.set_threshold(GC_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
     autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")

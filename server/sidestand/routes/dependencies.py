@@ -1,4 +1,8 @@
-"""What routes ask for by type annotation. All are `async`, which avoids a thread per call."""
+"""What routes ask for by type annotation. All are `async`, which avoids a thread per call.
+
+They call `get_context` directly: FastAPI resolves a nested dependency again at each use, which
+is a measurable part of a short request.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import date, datetime
@@ -28,27 +32,32 @@ ImeiPath = Annotated[str, Path(pattern=IMEI_PATTERN)]
 IdPath = Annotated[UUID, Path(alias="id")]
 
 
-async def get_context(connection: HTTPConnection) -> ServerContext:
+def get_context(connection: HTTPConnection) -> ServerContext:
     context: ServerContext = connection.app.state.context
     return context
 
 
-Context = Annotated[ServerContext, Depends(get_context)]
+async def provide_context(connection: HTTPConnection) -> ServerContext:
+    return get_context(connection)
 
 
-async def get_settings(context: Context) -> Settings:
-    return context.settings
+Context = Annotated[ServerContext, Depends(provide_context)]
 
 
-async def get_current_time(context: Context) -> datetime:
-    return context.clock()
+async def get_settings(request: Request) -> Settings:
+    return get_context(request).settings
 
 
-async def open_session(request: Request, context: Context) -> AsyncIterator[AsyncSession]:
+async def get_current_time(request: Request) -> datetime:
+    return get_context(request).clock()
+
+
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
     """Whatever the route has not committed when it returns is rolled back.
 
     A GET opens no transaction: a rollback also discards the connection's prepared statements.
     """
+    context = get_context(request)
     is_read = request.method == "GET"
     create_session = context.autocommit_session_factory if is_read else context.session_factory
     async with create_session() as session:
@@ -61,7 +70,8 @@ CurrentTime = Annotated[datetime, Depends(get_current_time)]
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
 
 
-async def get_service_date(context: Context) -> date:
+async def get_service_date(request: Request) -> date:
+    context = get_context(request)
     return expiry.get_service_date(context.clock(), context.settings.service_time_zone)
 
 
@@ -80,20 +90,21 @@ async def get_client_ip(request: Request) -> str:
 
 async def authenticate_caller(
     credentials: Annotated[Credentials, Depends(SESSION_TOKEN_SCHEME)],
-    context: Context,
+    request: Request,
     session: DatabaseSession,
 ) -> sessions.Caller:
     if credentials is None:
         raise ApiError(ErrorCode.UNAUTHORIZED, "The Authorization header needs a bearer token")
+    context = get_context(request)
     caller = sessions.decode_token(credentials.credentials, context.settings.jwt_secret)
     await sessions.verify_session(session, caller, context.clock())
     return caller
 
 
 async def authenticate_platform(
-    credentials: Annotated[Credentials, Depends(PLATFORM_KEY_SCHEME)], context: Context
+    credentials: Annotated[Credentials, Depends(PLATFORM_KEY_SCHEME)], request: Request
 ) -> None:
-    expected_key = context.settings.platform_api_key.get_secret_value().encode()
+    expected_key = get_context(request).settings.platform_api_key.get_secret_value().encode()
     if credentials is None or not compare_digest(credentials.credentials.encode(), expected_key):
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token must be the platform's API key")
 

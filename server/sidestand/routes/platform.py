@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Body, Depends, status
+from fastapi import APIRouter, BackgroundTasks, Body, Depends, Request, status
 from pydantic import SkipValidation
 from sqlmodel import col
 
@@ -13,6 +13,7 @@ from sidestand.routes.dependencies import (
     ImeiPath,
     ServiceDate,
     authenticate_platform,
+    get_context,
 )
 from sidestand.routes.unbinding import commit_unbinding
 from sidestand.schemas.platform import (
@@ -39,9 +40,9 @@ router = APIRouter(
 
 
 @router.post("/positions", max_body_size=MAX_INGEST_BODY_BYTES)
-async def ingest_positions(body: PositionBatch, context: Context) -> IngestResult:
+async def ingest_positions(body: PositionBatch, request: Request) -> IngestResult:
     """One record or up to 5,000. A 200 means that the accepted ones are committed."""
-    return await context.position_writer.write_batch(get_batch(body))
+    return await get_context(request).position_writer.write_batch(get_batch(body))
 
 
 @router.post("/alarms", max_body_size=MAX_INGEST_BODY_BYTES)

@@ -17,8 +17,8 @@ from sidestand.services.tracks.fixes import Floats
 
 MAX_RANGE = timedelta(days=7)
 
-# A build blocks for tens of milliseconds and allocates tens of megabytes, so few run at once.
-BUILD_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="track")
+# A build blocks for tens of milliseconds and allocates tens of megabytes, so one runs at a time.
+BUILD_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="track")
 
 # One value of packed big-endian rows, so that Python creates no object per position.
 # `point_send` packs two float8 values per call.
