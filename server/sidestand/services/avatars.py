@@ -32,10 +32,11 @@ async def replace_avatar(
     name = await save_avatar_file(upload_directory, await convert_to_avatar(file))
     try:
         previous_name = await set_avatar_name(session, user_id, imei, name)
-        await session.commit()
     except Exception:
         await delete_avatar_files(upload_directory, [name])
         raise
+    # The file stays if this raises, since a commit whose reply is lost may have succeeded.
+    await session.commit()
     await delete_avatar_files(upload_directory, [previous_name])
     return name
 
