@@ -33,8 +33,12 @@ async def unbind_device(session: AsyncSession, device: Device, now: datetime) ->
 async def purge_positions(session: AsyncSession) -> None:
     """Delete the positions of unbound devices, committing after each batch."""
     next_purge = select(PositionPurge).limit(1).with_for_update(skip_locked=True)
+    # Starting where the previous batch ended avoids scanning the deleted rows again.
+    batch_starts: dict[int, datetime] = {}
     while purge := (await session.exec(next_purge)).first():
         is_purged = col(Position.device_id) == purge.device_id
+        if batch_start := batch_starts.get(purge.device_id):
+            is_purged &= col(Position.ts) >= batch_start
         batch_end = await session.scalar(
             select(Position.ts)
             .where(is_purged)
@@ -47,4 +51,5 @@ async def purge_positions(session: AsyncSession) -> None:
             await session.delete(purge)
         else:
             await session.exec(delete(Position).where(is_purged, col(Position.ts) < batch_end))
+            batch_starts[purge.device_id] = batch_end
         await session.commit()
