@@ -19,7 +19,6 @@ test('a new alarm appears in the open list with its address', async ({ page }) =
 test('Mark all read clears the badge', async ({ page }) => {
   await tracker.postAlarm('vibration');
   await expect(page.getByRole('tab', { name: 'Alarms, 1 unread' })).toBeVisible();
-  await page.getByRole('button', { name: 'Dismiss notification' }).click();
 
   await page.getByRole('button', { name: 'Mark all read' }).click();
 

@@ -3,6 +3,8 @@ import { format, subMinutes } from 'date-fns';
 import { getNotifications, setAlertStatus, waitForPushRegistration } from './support/alerts';
 import { expect, test as baseTest, waitForMailedCode, type TestTracker } from './support/fixtures';
 
+test.use({ isNotificationTrayShown: true });
+
 const test = baseTest.extend<{ tracker: TestTracker }>({
   tracker: async ({ bindTracker }, provide) => {
     const tracker = await bindTracker();

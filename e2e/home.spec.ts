@@ -98,4 +98,14 @@ test.describe('on a 320x568 phone', () => {
     // A trial click fails when the sheet or a banner covers the marker's centre.
     await page.getByLabel(MARKER_LABEL).click({ trial: true });
   });
+
+  for (const name of ['History', 'Settings']) {
+    test(`shows ${name} without scrolling`, async ({ page, bindTracker, openApp }) => {
+      await (await bindTracker()).postPosition();
+
+      await openApp();
+
+      await expect(page.getByRole('button', { name, exact: true })).toBeInViewport({ ratio: 1 });
+    });
+  }
 });

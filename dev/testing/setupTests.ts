@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
 
+import { Dimensions } from 'react-native';
+
 import { TEST_NOW } from '../standInApi/factories';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -21,6 +23,9 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'DE' }],
   getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
 }));
+
+// The preset's window has 200% text, which selects the compact layouts.
+Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } });
 
 let consoleMessages: string[] = [];
 

@@ -1,6 +1,8 @@
 import { getNotifications, setAlertStatus, waitForPushRegistration } from '../support/alerts';
 import { expect, test, waitForMailedCode } from '../support/fixtures';
 
+test.use({ isNotificationTrayShown: true });
+
 test.beforeEach(async ({ bindTracker }) => {
   await (await bindTracker()).postPosition();
 });

@@ -12,6 +12,8 @@ export interface PhoneOptions {
 }
 
 interface BrowserFixtures {
+  /** Off by default: the server pushes at any moment, and a notification covers the header. */
+  isNotificationTrayShown: boolean;
   captureScreen: (name: string) => Promise<void>;
 }
 
@@ -20,8 +22,16 @@ function isConsoleProblem(message: ConsoleMessage) {
   return isWarningOrError && !FAILED_REQUEST_PATTERN.test(message.text());
 }
 
+function hideNotificationTray() {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('[role=list][aria-label=Notifications] { display: none !important }');
+  document.adoptedStyleSheets = [styleSheet];
+}
+
 export const browserTest = test.extend<PhoneOptions & BrowserFixtures>({
   safeAreaInsets: [{ top: 0, bottom: 0 }, { option: true }],
+
+  isNotificationTrayShown: [false, { option: true }],
 
   baseURL: ({}, provide) => provide(getTestEnvironment().previewUrl),
 
@@ -42,7 +52,8 @@ export const browserTest = test.extend<PhoneOptions & BrowserFixtures>({
     expect(problems, 'console warnings, console errors and uncaught exceptions').toEqual([]);
   },
 
-  page: async ({ page, safeAreaInsets }, provide) => {
+  page: async ({ page, safeAreaInsets, isNotificationTrayShown }, provide) => {
+    if (!isNotificationTrayShown) await page.addInitScript(hideNotificationTray);
     const session = await page.context().newCDPSession(page);
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
     await provide(page);

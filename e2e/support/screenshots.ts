@@ -38,15 +38,12 @@ export async function captureSettledScreen(page: Page, name: string) {
   const directoryName = `${width}x${height}${TEXT_SCALE === 1 ? '' : `-text-${TEXT_SCALE}x`}`;
   const file = path.join(REPOSITORY_DIRECTORY, 'screenshots', directoryName, `${name}.png`);
 
-  // The server pushes reminders and offline alarms at any moment, and they would cover the header.
-  const style = name.includes('notification') ? '' : '[aria-label=Notifications] { display: none }';
-
   await page.evaluate(() => document.fonts.ready);
   let previousImage: Buffer | undefined;
   for (let captureCount = 0; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {
     if (TEXT_SCALE !== 1) await page.evaluate(scaleText, TEXT_SCALE);
     await page.waitForTimeout(SETTLE_INTERVAL_MS);
-    const image = await page.screenshot({ path: file, style, animations: 'disabled' });
+    const image = await page.screenshot({ path: file, animations: 'disabled' });
     if (previousImage?.equals(image)) return;
     previousImage = image;
   }

@@ -27,7 +27,7 @@ export function Header({ title, onBack, action }: HeaderProps): ReactElement {
             onPress={onBack}
           />
         )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} className="flex-1">
+        <Text role="heading" variant="title" className="flex-1">
           {title}
         </Text>
         {action}

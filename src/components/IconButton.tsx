@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 const VARIANTS = {
   floating: { background: 'bg-card', content: 'ink', shadow: shadows.floating },
   light: { background: 'bg-card', content: 'ink', shadow: undefined },
+  filled: { background: 'bg-control', content: 'ink', shadow: undefined },
   dark: { background: 'bg-ink', content: 'brand', shadow: undefined },
   plain: { background: 'bg-transparent', content: 'muted', shadow: undefined },
 } as const;

@@ -30,7 +30,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="strong" color={titleColor} maxFontSizeMultiplier={1.5}>
+        <Text variant="strong" color={titleColor}>
           {title}
         </Text>
         {subtitle !== undefined && (

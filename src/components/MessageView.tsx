@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface MessageViewProps {
   icon: IconName;
@@ -14,11 +15,14 @@ interface MessageViewProps {
 
 /** The full-height view of an empty, error or expired state. */
 export function MessageView({ icon, title, message, children }: MessageViewProps): ReactElement {
+  const isCompact = useIsShortWindow();
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center p-gutter">
-      <View className="h-32 w-32 items-center justify-center rounded-full bg-brandTint">
-        <View className="h-[88px] w-[88px] items-center justify-center rounded-full bg-brand">
-          <Icon name={icon} size={44} />
+      <View className={`rounded-full bg-brandTint ${isCompact ? 'p-3' : 'p-5'}`}>
+        <View
+          className={`items-center justify-center rounded-full bg-brand ${isCompact ? 'h-16 w-16' : 'h-[88px] w-[88px]'}`}
+        >
+          <Icon name={icon} size={isCompact ? 34 : 44} />
         </View>
       </View>
       <Text role="heading" variant="heading" className="mt-5 text-center">

@@ -15,13 +15,13 @@ export interface Metric {
 
 export function MetricRow({ metrics }: { metrics: readonly Metric[] }): ReactElement {
   return (
-    <View className="flex-row rounded-button bg-page py-2.5">
+    <View className="flex-row flex-wrap gap-y-2 rounded-button bg-page py-2.5">
       {metrics.map(({ label, value, unit, color }, index) => (
         <View
           key={label}
           accessible
           aria-label={`${label}: ${value} ${unit}`}
-          className={`flex-auto border-border pl-3.5 pr-1 ${index > 0 ? 'border-l' : 'border-l-0'}`}
+          className={`grow border-border pl-3 pr-1 ${index > 0 ? 'border-l' : 'border-l-0'}`}
         >
           <Text variant="label" color={color ?? 'muted'} maxFontSizeMultiplier={1.2}>
             {label}

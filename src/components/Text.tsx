@@ -16,6 +16,16 @@ const VARIANT_CLASSES = {
   label: 'font-bold text-[12px] uppercase leading-[16px] tracking-[0.8px]',
 } as const;
 
+// Large type grows less with the phone's text size, as the platforms' own styles do.
+const MAX_FONT_SCALES: Partial<Record<keyof typeof VARIANT_CLASSES, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.5,
+  button: 1.4,
+  strong: 1.6,
+  label: 1.5,
+};
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
   color?: ColorName;
@@ -30,7 +40,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...textProps}

@@ -58,7 +58,7 @@ export function TextField({
           {...inputProps}
         />
         {counter !== undefined && (
-          <Text variant="caption" color="muted" className="pr-3">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2} className="pr-3">
             {counter}
           </Text>
         )}

@@ -53,7 +53,7 @@ export function AddDeviceScreen({ navigation }: ScreenProps<'AddDevice'>): React
         name="nickname"
         label="Nickname"
         icon="motorbike"
-        placeholder="What you call the bike"
+        placeholder="Your bike’s name"
         characterLimit={NICKNAME_MAX_LENGTH}
         autoCapitalize="words"
         enterKeyHint="done"

@@ -4,12 +4,14 @@ import { ScrollView, View } from 'react-native';
 import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { ErrorView } from '@/components/ErrorView';
+import { FindVehicleButton } from '@/components/FindVehicleButton';
 import { Header } from '@/components/Header';
 import { MapScreen } from '@/components/map/MapScreen';
 import { MapTitle } from '@/components/map/MapTitle';
 import { MessageView } from '@/components/MessageView';
 import { ServiceExpiredView } from '@/components/ServiceExpiredView';
 import { Skeleton } from '@/components/Skeleton';
+import { useIsShortWindow } from '@/components/useIsShortWindow';
 import { useRenewService } from '@/hooks/useRenewService';
 import type { ScreenProps } from '@/navigation/types';
 import { getCoordinate } from '@/utils/geodesy';
@@ -20,6 +22,7 @@ import { useAlarm } from './useAlarm';
 
 export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetail'>): ReactElement {
   const state = useAlarm(route.params.alarmId);
+  const isCompact = useIsShortWindow();
   const renewService = useRenewService();
   const coordinate = state.status === 'loaded' && getCoordinate(state.alarm);
 
@@ -33,8 +36,10 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
         mapContent={
           <AlarmMarker key={state.alarm.id} type={state.alarm.type} coordinate={coordinate} />
         }
+        footer={isCompact && <FindVehicleButton imei={state.alarm.imei} />}
       >
         <AlarmSummary alarm={state.alarm} />
+        {!isCompact && <FindVehicleButton imei={state.alarm.imei} />}
       </MapScreen>
     );
   }
@@ -46,6 +51,7 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
         <ScrollView contentContainerClassName="p-gutter">
           <View className="gap-3 rounded-card bg-card p-4">
             <AlarmSummary alarm={state.alarm} />
+            <FindVehicleButton imei={state.alarm.imei} />
           </View>
         </ScrollView>
       )}

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Alarm } from '@/api/generated';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { ALARM_APPEARANCE } from '@/constants/alarmTypes';
@@ -12,7 +10,6 @@ import { formatDay, formatTimeWithSeconds } from '@/utils/formatTime';
 import { formatCoordinate, getCoordinate } from '@/utils/geodesy';
 
 export function AlarmSummary({ alarm }: { alarm: Alarm }): ReactElement {
-  const navigation = useNavigation();
   const { label, icon, tone, description } = ALARM_APPEARANCE[alarm.type];
   const coordinate = getCoordinate(alarm);
   const fields = Object.entries({
@@ -64,11 +61,6 @@ export function AlarmSummary({ alarm }: { alarm: Alarm }): ReactElement {
           </View>
         ))}
       </View>
-      <Button
-        icon="near-me"
-        label="Find Vehicle"
-        onPress={() => navigation.navigate('FindVehicle', { imei: alarm.imei })}
-      />
     </>
   );
 }

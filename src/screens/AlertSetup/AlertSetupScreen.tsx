@@ -42,7 +42,7 @@ function AlertSetupSteps({ delivery, onClose }: AlertSetupStepsProps): ReactElem
     );
 
   return (
-    <ScrollScreen title={TITLE} onBack={onClose} footer={footer}>
+    <ScrollScreen isFooterPinned title={TITLE} onBack={onClose} footer={footer}>
       <AlertIntroduction />
       <Card>
         {checks.map((check) => (
@@ -63,6 +63,7 @@ export function AlertSetupScreen({ navigation }: ScreenProps<'AlertSetup'>): Rea
 
   return (
     <ScrollScreen
+      isFooterPinned
       title={TITLE}
       onBack={navigation.goBack}
       footer={<Button variant="plain" label="Not now" onPress={navigation.goBack} />}

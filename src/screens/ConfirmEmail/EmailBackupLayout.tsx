@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { FormIntroduction } from '@/components/FormIntroduction';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { Text } from '@/components/Text';
 
 const EXPLANATION = 'An alarm that’s unread after a minute goes to your inbox, with a map link.';
 
@@ -19,12 +18,7 @@ export function EmailBackupLayout({
 }: EmailBackupLayoutProps): ReactElement {
   return (
     <ScrollScreen title="E-mail backup" {...screenProps}>
-      <View className="gap-1 px-1 pt-1">
-        <Text role="heading" variant="heading">
-          {heading}
-        </Text>
-        <Text color="muted">{message}</Text>
-      </View>
+      <FormIntroduction icon="email-fast-outline" heading={heading} message={message} />
       {children}
     </ScrollScreen>
   );

@@ -19,11 +19,9 @@ interface RouteSummaryProps {
 function Distance({ prefix, meters }: { prefix?: string; meters: number }): ReactElement {
   const { value, unit } = formatRouteDistance(meters);
   return (
-    <Text variant="heading" maxFontSizeMultiplier={1.4} style={{ lineHeight: 48 }}>
+    <Text variant="heading" maxFontSizeMultiplier={1.2} style={{ lineHeight: 48 }}>
       {prefix}
-      <Text variant="display" maxFontSizeMultiplier={1.4}>
-        {prefix ? ` ${value} ` : `${value} `}
-      </Text>
+      <Text variant="display">{prefix ? ` ${value} ` : `${value} `}</Text>
       {unit}
     </Text>
   );
@@ -49,7 +47,7 @@ export function RouteSummary({ phonePosition, target, arrival }: RouteSummaryPro
     const hint = `About ${Math.round(distanceMeters)} m to the ${direction.toLowerCase()}`;
     return (
       <SummaryRow graphic={graphic} caption={isWithinAccuracy ? undefined : hint}>
-        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="heading">
           {arrival.message}
         </Text>
       </SummaryRow>

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import type { Device } from '@/api/generated';
-import { Button } from '@/components/Button';
+import { FindVehicleButton } from '@/components/FindVehicleButton';
 import { DeviceMarker } from '@/components/map/DeviceMarker';
 import { MapScreen } from '@/components/map/MapScreen';
 import { useIsShortWindow } from '@/components/useIsShortWindow';
@@ -10,6 +9,7 @@ import { usePositionPolling } from '@/hooks/usePositionPolling';
 import { getCoordinate } from '@/utils/geodesy';
 
 import { AlertDeliveryBanner } from './AlertDeliveryBanner';
+import { CompactDeviceActions } from './CompactDeviceActions';
 import { DeviceShortcuts } from './DeviceShortcuts';
 import { ExpiredHome } from './ExpiredHome';
 import { ExpiryBanner } from './ExpiryBanner';
@@ -25,8 +25,7 @@ interface DeviceHomeProps {
 
 export function DeviceHome({ device, header }: DeviceHomeProps): ReactElement {
   const { imei } = device;
-  const navigation = useNavigation();
-  // In a short window the sheet scrolls, so Find Vehicle is pinned below it.
+  // In a short window the sheet scrolls, so the actions are pinned below it.
   const isCompact = useIsShortWindow();
   // Polling continues after expiry, which is how a renewal is noticed.
   const { snapshot, isReconnecting, isStale, error, refresh } = usePositionPolling(imei);
@@ -35,14 +34,6 @@ export function DeviceHome({ device, header }: DeviceHomeProps): ReactElement {
   const focus = useMemo(() => (coordinate ? [coordinate] : []), [coordinate]);
 
   if (device.isExpired) return <ExpiredHome device={device} header={header} />;
-
-  const findVehicleButton = (
-    <Button
-      icon="navigation-variant"
-      label="Find Vehicle"
-      onPress={() => navigation.navigate('FindVehicle', { imei })}
-    />
-  );
 
   return (
     <MapScreen
@@ -71,13 +62,13 @@ export function DeviceHome({ device, header }: DeviceHomeProps): ReactElement {
           />
         )
       }
-      footer={isCompact && findVehicleButton}
+      footer={isCompact && <CompactDeviceActions imei={imei} />}
     >
       {snapshot && <StatusCard device={device} snapshot={snapshot} isStale={isStale} />}
       {!snapshot &&
         (error ? <PositionError error={error} onRetry={refresh} /> : <StatusCardSkeleton />)}
-      {!isCompact && findVehicleButton}
-      <DeviceShortcuts imei={imei} />
+      {!isCompact && <FindVehicleButton imei={imei} />}
+      {!isCompact && <DeviceShortcuts imei={imei} />}
     </MapScreen>
   );
 }

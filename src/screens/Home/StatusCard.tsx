@@ -75,7 +75,7 @@ export function StatusCard({ device, snapshot, isStale }: StatusCardProps): Reac
               Last known position
             </Text>
           )}
-          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+          <Text role="heading" variant="heading">
             {address ?? formatCoordinate(coordinate)}
           </Text>
           <Text variant="caption" color="muted">
