@@ -81,7 +81,11 @@ test.describe('with the app open', () => {
     expect(await page.evaluate('standIns.notificationDisplay.soundedNotifications.length')).toBe(1);
   });
 
-  test('a burst of vibrations does not bury a wire cut', async ({ page, platformApi, tracker }) => {
+  test('a burst of vibrations keeps the wire-cut notification', async ({
+    page,
+    platformApi,
+    tracker,
+  }) => {
     await platformApi.postAlarms(
       Array.from({ length: 120 }, (_, index) => ({
         imei: tracker.imei,
@@ -94,7 +98,7 @@ test.describe('with the app open', () => {
     await expect(getNotifications(page)).toHaveText([/Wire cut/, /Vibration/]);
   });
 
-  test('a test alert travels the real path', async ({ page }) => {
+  test('a test alert is delivered through the queue and socket', async ({ page }) => {
     await page.getByRole('tab', { name: 'Profile' }).click();
     await page.getByRole('button', { name: 'Send a test alert' }).click();
 

@@ -1,7 +1,7 @@
 import { expect, LOCATIONS, test, type TestTracker } from './support/fixtures';
 import { getPhoneCoordinate, openFindVehicle, setPhoneLocation } from './support/phoneLocation';
 
-const BIKE = LOCATIONS.townCentre;
+const BIKE = LOCATIONS.townCenter;
 const START = getPhoneCoordinate(BIKE, 800);
 const ROUTE = { name: 'Route to your vehicle' };
 

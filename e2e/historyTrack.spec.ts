@@ -61,11 +61,7 @@ test.describe('the demo account’s commute', () => {
   });
 });
 
-test('expiry replaces the track, and renewal restores it', async ({
-  page,
-  bindTracker,
-  openApp,
-}) => {
+test('renewal restores the track that expiry hid', async ({ page, bindTracker, openApp }) => {
   const tracker = await bindTracker();
   await tracker.postRide();
   await openApp();

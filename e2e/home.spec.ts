@@ -27,27 +27,37 @@ test('updates the marker and the time with the next poll', async ({
   expect(polls).toHaveLength(1);
 });
 
-test('replaces the data on expiry and restores it on renewal', async ({
-  page,
-  bindTracker,
-  openApp,
-}) => {
-  const tracker = await bindTracker({ remainingDays: 5 });
-  await tracker.postPosition();
+test('warns of an expiry in 5 days', async ({ page, bindTracker, openApp }) => {
+  await bindTracker({ remainingDays: 5 });
+
   await openApp();
+
   await expect(page.getByText('5 days left')).toBeVisible();
-  await expect(page.getByText(/Eastmoor/)).toBeVisible();
+});
 
-  await tracker.setRemainingDays(-1);
+test.describe('a service that expires while Home is open', () => {
+  let tracker;
 
-  await expect(page.getByText('Service expired')).toBeVisible();
-  await expect(page.getByText(/Eastmoor/)).toBeHidden();
-  await expect(page.getByLabel(MARKER_LABEL)).toBeHidden();
+  test.beforeEach(async ({ page, bindTracker, openApp }) => {
+    tracker = await bindTracker({ remainingDays: 5 });
+    await tracker.postPosition();
+    await openApp();
+    await expect(page.getByText(/Eastmoor/)).toBeVisible();
+    await tracker.setRemainingDays(-1);
+    await expect(page.getByText('Service expired')).toBeVisible();
+  });
 
-  await tracker.setRemainingDays(365);
+  test('hides the position', async ({ page }) => {
+    await expect(page.getByText(/Eastmoor/)).toBeHidden();
+    await expect(page.getByLabel(MARKER_LABEL)).toBeHidden();
+  });
 
-  await expect(page.getByText(/Eastmoor/)).toBeVisible();
-  await expect(page.getByLabel(MARKER_LABEL)).toBeInViewport();
+  test('is restored by a renewal', async ({ page }) => {
+    await tracker.setRemainingDays(365);
+
+    await expect(page.getByText(/Eastmoor/)).toBeVisible();
+    await expect(page.getByLabel(MARKER_LABEL)).toBeInViewport();
+  });
 });
 
 test('keeps the last data under the reconnecting label in airplane mode', async ({

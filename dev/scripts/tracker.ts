@@ -1,8 +1,9 @@
 import { Argument, InvalidArgumentError, program, type Command } from 'commander';
 
+import { ALARM_TYPES } from '@/constants/alarmTypes';
 import type { AlarmType } from '@/api/generated';
 import { sendControlRequest, type ControlResult } from '@dev/trackerPlatform/controlClient';
-import { ALARM_TYPES, assertNoneRejected } from '@dev/trackerPlatform/platformApi';
+import { assertNoneRejected } from '@dev/trackerPlatform/platformApi';
 import type { ControlRequest } from '@dev/trackerPlatform/platformServer';
 
 import { exitWithError } from './lib/errors';

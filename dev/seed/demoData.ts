@@ -41,11 +41,11 @@ export async function seedDemoAlarms(
   { riding, parked, offline }: DemoImeis,
 ): Promise<void> {
   const now = new Date();
-  const { home, work, townCentre } = LOCATIONS;
+  const { home, work, townCenter } = LOCATIONS;
   assertNoneRejected(
     await platformApi.postAlarms([
       { imei: riding, type: 'vibration', ts: getPastTime(now, 4, 12, 41), ...work },
-      { imei: parked, type: 'wireCut', ts: getPastTime(now, 2, 3, 7), ...townCentre },
+      { imei: parked, type: 'wireCut', ts: getPastTime(now, 2, 3, 7), ...townCenter },
       { imei: riding, type: 'vibration', ts: getPastTime(now, 1, 2, 52), ...home },
     ]),
   );
@@ -53,6 +53,6 @@ export async function seedDemoAlarms(
   // The server may already have raised the offline alarm, and keeps one per outage.
   await platformApi.postAlarms([
     { imei: offline, type: 'offline', ts: subMinutes(now, 170), ...work },
-    { imei: parked, type: 'vibration', ts: subMinutes(now, 38), ...townCentre },
+    { imei: parked, type: 'vibration', ts: subMinutes(now, 38), ...townCenter },
   ]);
 }

@@ -48,7 +48,7 @@ export function buildParkedHistory(imei: string, now: Date): PositionRecord[] {
   const pastRideEnds = [5, 3, 1].map((daysAgo) => getPastTime(now, daysAgo, 13, 20 + daysAgo));
   return [
     ...[...pastRideEnds, parkedSince].flatMap((end) => buildRideRecords(imei, 'riverLoop', end)),
-    ...buildParkedRecords(imei, LOCATIONS.townCentre, parkedSince, now),
+    ...buildParkedRecords(imei, LOCATIONS.townCenter, parkedSince, now),
   ];
 }
 

@@ -9,6 +9,7 @@ import { alarmRoutes } from './routes/alarms';
 import { avatarRoutes } from './routes/avatars';
 import { commandRoutes } from './routes/commands';
 import { deviceRoutes } from './routes/devices';
+import { emailRoutes } from './routes/email';
 import { pushRoutes } from './routes/push';
 import { sessionRoutes } from './routes/sessions';
 import { createInitialState } from './state';
@@ -16,6 +17,7 @@ import { createInitialState } from './state';
 const ROUTES: Routes = {
   ...sessionRoutes,
   ...accountRoutes,
+  ...emailRoutes,
   ...avatarRoutes,
   ...deviceRoutes,
   ...commandRoutes,

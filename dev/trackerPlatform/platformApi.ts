@@ -6,8 +6,6 @@ import { createHttpClient } from '@dev/scripts/lib/httpClient';
 
 export const PLATFORM_API_KEY = 'development-only-platform-key-0123456789';
 
-export const ALARM_TYPES: AlarmType[] = ['vibration', 'wireCut', 'offline', 'lowVoltage'];
-
 export interface Coordinates {
   lat: number;
   lng: number;

@@ -1,12 +1,12 @@
 import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 
+import { ALARM_TYPES } from '@/constants/alarmTypes';
 import { z } from 'zod';
 
 import { getErrorMessage } from '@dev/scripts/lib/errors';
 import { startHttpServer, type RunningService } from '@dev/scripts/lib/loopback';
 
-import { ALARM_TYPES } from './platformApi';
 import { FIX_INTERVAL_SECONDS } from './rideSimulation';
 import { BEHAVIORS } from './scriptedTracker';
 import type { TrackerFleet } from './trackerFleet';

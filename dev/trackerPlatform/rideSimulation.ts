@@ -8,8 +8,8 @@ export const FIX_INTERVAL_SECONDS = 5;
 
 const KMH_PER_METER_PER_SECOND = 3.6;
 // Speeds are in m/s. The minimum is above the 5 km/h at which a bike reads as Parked.
-const MIN_SPEED = 2.5;
-const CRUISE_SPEED = 12.5;
+const MIN_METERS_PER_SECOND = 2.5;
+const CRUISE_METERS_PER_SECOND = 12.5;
 const ACCELERATION = 1.2;
 const DECELERATION = 1.5;
 const CHARGING_VOLTAGE = 13.9;
@@ -33,14 +33,21 @@ function buildLegs([firstVertex, ...otherVertices]: Route): Leg[] {
 
 /** The speed at the end of `leg`: lower for a sharper turn, and the minimum at the route's end. */
 function getExitSpeed(leg: Leg, nextLeg: Leg | undefined): number {
-  if (!nextLeg) return MIN_SPEED;
+  if (!nextLeg) return MIN_METERS_PER_SECOND;
   const turnDegrees = Math.abs(((nextLeg.azimuth - leg.azimuth + 540) % 360) - 180);
-  return Math.max(MIN_SPEED, 1.5 * CRUISE_SPEED * Math.exp(-turnDegrees / 60));
+  return Math.max(
+    MIN_METERS_PER_SECOND,
+    1.5 * CRUISE_METERS_PER_SECOND * Math.exp(-turnDegrees / 60),
+  );
 }
 
 /** Two sine waves of unrelated periods imitate traffic, and keep a ride reproducible. */
 function getTrafficSpeed(elapsedSeconds: number): number {
-  return CRUISE_SPEED + 2.5 * Math.sin(elapsedSeconds / 17) + 1.2 * Math.sin(elapsedSeconds / 5);
+  return (
+    CRUISE_METERS_PER_SECOND +
+    2.5 * Math.sin(elapsedSeconds / 17) +
+    1.2 * Math.sin(elapsedSeconds / 5)
+  );
 }
 
 function buildRidingReading(leg: Leg, offsetMeters: number, speed: number): Reading {
@@ -60,7 +67,7 @@ function buildRidingReading(leg: Leg, offsetMeters: number, speed: number): Read
 export function simulateRide(routeName: RouteName): Reading[] {
   const legs = buildLegs(ROUTES[routeName]);
   const readings: Reading[] = [];
-  let speed = MIN_SPEED;
+  let speed = MIN_METERS_PER_SECOND;
   let offsetMeters = 0;
   let elapsedSeconds = 0;
 

@@ -39,5 +39,5 @@ export type RouteName = keyof typeof ROUTES;
 export const LOCATIONS = {
   home: ROUTES.commute[0],
   work: ROUTES.commuteReturn[0],
-  townCentre: ROUTES.riverLoop[0],
+  townCenter: ROUTES.riverLoop[0],
 };

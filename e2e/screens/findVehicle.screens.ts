@@ -9,7 +9,7 @@ import {
   type PhoneSettings,
 } from '../support/phoneLocation';
 
-const BIKE = LOCATIONS.townCentre;
+const BIKE = LOCATIONS.townCenter;
 const START = getPhoneCoordinate(BIKE, 800);
 const NEAR_BIKE = getPhoneCoordinate(BIKE, 15);
 const POSITION_URL = '**/devices/*/position';

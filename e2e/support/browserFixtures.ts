@@ -17,7 +17,7 @@ interface BrowserFixtures {
   captureScreen: (name: string) => Promise<void>;
 }
 
-function isConsoleProblem(message: ConsoleMessage) {
+function isConsoleError(message: ConsoleMessage) {
   const isWarningOrError = ['warning', 'error'].includes(message.type());
   return isWarningOrError && !FAILED_REQUEST_PATTERN.test(message.text());
 }
@@ -36,12 +36,12 @@ export const browserTest = test.extend<PhoneOptions & BrowserFixtures>({
   baseURL: ({}, provide) => provide(getTestEnvironment().previewUrl),
 
   context: async ({ context }, provide) => {
-    const problems: string[] = [];
+    const consoleErrors: string[] = [];
     context.on('console', (message) => {
-      if (isConsoleProblem(message)) problems.push(`${message.type()}: ${message.text()}`);
+      if (isConsoleError(message)) consoleErrors.push(`${message.type()}: ${message.text()}`);
     });
     context.on('weberror', (webError) => {
-      problems.push(`uncaught: ${webError.error().stack || webError.error().message}`);
+      consoleErrors.push(`uncaught: ${webError.error().stack || webError.error().message}`);
     });
     await context.addInitScript((apiUrl) => {
       Object.assign(window, { SIDESTAND_API_URL: apiUrl });
@@ -49,7 +49,7 @@ export const browserTest = test.extend<PhoneOptions & BrowserFixtures>({
 
     await provide(context);
 
-    expect(problems, 'console warnings, console errors and uncaught exceptions').toEqual([]);
+    expect(consoleErrors, 'console warnings, console errors and uncaught exceptions').toEqual([]);
   },
 
   page: async ({ page, safeAreaInsets, isNotificationTrayShown }, provide) => {

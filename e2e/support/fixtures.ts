@@ -11,7 +11,7 @@ export { LOCATIONS } from '@dev/trackerPlatform/routes';
 
 export { createEmailAddress } from './dataFixtures';
 export { getTestEnvironment } from './environment';
-export { readMails, waitForMail, waitForMailedCode } from './mail';
+export { waitForMailedCode } from './mail';
 export type { TestTracker } from './testTracker';
 
 interface AppFixtures {

@@ -7,7 +7,7 @@ import type { ReceivedMail } from '@dev/mail/smtpSink';
 import { getTestEnvironment } from './environment';
 
 /** Returns the mails that the SMTP sink has received for `recipient`, oldest first. */
-export function readMails(recipient: string): ReceivedMail[] {
+function readMails(recipient: string): ReceivedMail[] {
   // The last element is empty, or a line that the sink is still writing.
   const lines = readFileSync(getTestEnvironment().mailFile, 'utf8').split('\n').slice(0, -1);
   return lines
@@ -16,7 +16,7 @@ export function readMails(recipient: string): ReceivedMail[] {
 }
 
 /** Waits for the mail to `recipient` at the zero-based `index`. */
-export async function waitForMail(recipient: string, index = 0): Promise<ReceivedMail> {
+async function waitForMail(recipient: string, index = 0): Promise<ReceivedMail> {
   await expect.poll(() => readMails(recipient).length).toBeGreaterThan(index);
   return readMails(recipient)[index]!;
 }

@@ -17,7 +17,7 @@ import { getTestEnvironment } from './environment';
 /** A tracker with a unique IMEI that reports only what the test posts. */
 export class TestTracker {
   readonly imei = `99${String(randomInt(10 ** 13)).padStart(13, '0')}`;
-  private location: Coordinates = LOCATIONS.townCentre;
+  private location: Coordinates = LOCATIONS.townCenter;
 
   constructor(private readonly platformApi: PlatformApi) {}
 

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Header } from './Header';
+import { useSystemBack } from './useSystemBack';
 
 interface ScrollScreenProps {
   title: string;
@@ -23,6 +24,7 @@ export function ScrollScreen({
   children,
 }: ScrollScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useSystemBack(onBack);
   const paddingBottom = insets.bottom + 12;
   return (
     <View className="flex-1 bg-page">

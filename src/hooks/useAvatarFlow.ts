@@ -68,14 +68,14 @@ export function useAvatarFlow(imei?: string): AvatarFlow {
 
     async openCamera() {
       const isGranted = await imagePicker.requestCameraPermission();
-      showStep(isGranted ? { name: 'camera' } : { name: 'source', problem: 'cameraDenied' });
+      showStep(isGranted ? { name: 'camera' } : { name: 'source', errorCode: 'cameraDenied' });
     },
 
     async openLibrary() {
       showStep({ name: 'library' });
       await imagePicker.pickFromLibrary().then(
         (image) => (image ? uploadImage(image) : showStep({ name: 'source' })),
-        () => showStep({ name: 'source', problem: 'unreadablePhoto' }),
+        () => showStep({ name: 'source', errorCode: 'unreadablePhoto' }),
       );
     },
   };

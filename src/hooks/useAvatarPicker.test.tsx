@@ -47,9 +47,13 @@ describe('for a device', () => {
     expect(listUploadedImeis()).toEqual([[TEST_IMEI]]);
   });
 
-  it('starts with the back camera and can switch', async () => {
+  it('starts with the back camera', async () => {
     await pressButton('Take photo');
     expect(screen.getByLabelText('Camera, back')).toBeOnTheScreen();
+  });
+
+  it('switches to the front camera', async () => {
+    await pressButton('Take photo');
     await pressButton('Switch camera');
     expect(screen.getByLabelText('Camera, front')).toBeOnTheScreen();
   });

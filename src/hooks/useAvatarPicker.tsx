@@ -32,7 +32,7 @@ export function useAvatarPicker({ imei }: { imei?: string } = {}): AvatarPicker 
           <FormNotice isOnline={isOnline} />
           <SourceStep
             flow={flow}
-            problem={step.name === 'source' ? step.problem : undefined}
+            errorCode={step.name === 'source' ? step.errorCode : undefined}
             isPicking={step.name === 'library'}
             onOpenSettings={openAppSettings}
           />

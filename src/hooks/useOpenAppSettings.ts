@@ -1,9 +1,7 @@
 import { useServices } from '@/services/ServicesContext';
-import { showErrorToast } from '@/utils/feedback';
+import { reportSettingsError } from '@/utils/feedback';
 
 export function useOpenAppSettings(): () => void {
   const { externalApps } = useServices();
-  return () => {
-    externalApps.openAppSettings().catch(() => showErrorToast('Couldn’t open Settings.'));
-  };
+  return () => reportSettingsError(externalApps.openAppSettings());
 }

@@ -8,7 +8,7 @@ import type { PositionSnapshot } from '@/store/positionsSlice';
 import { useDevice } from './useDevice';
 import { useIsOnline } from './useIsOnline';
 import { useIsScreenActive } from './useIsScreenActive';
-import { useElapsedTime } from './useServerNow';
+import { useElapsedMs } from './useElapsedMs';
 
 const POLL_INTERVAL_MS = 10_000;
 const BACKOFF_INTERVAL_MS = 30_000;
@@ -57,7 +57,7 @@ export function usePositionPolling(imei: string): PolledPosition {
   const isOnline = useIsOnline();
   const isExpired = useDevice(imei)?.isExpired ?? false;
   const snapshot = useAppSelector((state) => state.positions[imei]);
-  const snapshotAgeMs = useElapsedTime(snapshot?.receivedAtMs);
+  const snapshotAgeMs = useElapsedMs(snapshot?.receivedAtMs);
   const [pollResult, setPollResult] = useState<PollResult | null>(null);
   const [refreshCount, setRefreshCount] = useState(0);
 
@@ -97,7 +97,7 @@ export function usePositionPolling(imei: string): PolledPosition {
 
   const lastPoll = pollResult?.imei === imei ? pollResult : null;
   const error = lastPoll?.error;
-  // A reply outranks the phone's connectivity report, which some VPNs falsify.
+  // A reply takes precedence over the phone's connectivity report, which some VPNs falsify.
   const isReconnecting = error !== undefined || (!isOnline && (lastPoll?.wasOnline ?? true));
   return {
     snapshot,

@@ -1,31 +1,8 @@
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 
 import type { PositionSnapshot } from '@/store/positionsSlice';
 
-import { useIsScreenActive } from './useIsScreenActive';
-
-const TICK_INTERVAL_MS = 1_000;
-
-/** Returns the milliseconds since `receivedAtMs`, ticking each second, or 0 without it. */
-export function useElapsedTime(receivedAtMs: number | undefined): number {
-  const isScreenActive = useIsScreenActive();
-  const [tick, setTick] = useState({ receivedAtMs, ageMs: 0 });
-
-  // A layout effect, so that an old snapshot is never painted with an age of 0.
-  useLayoutEffect(() => {
-    if (!isScreenActive || receivedAtMs === undefined) return;
-    // The wall clock covers the time asleep, which the monotonic clock omits. The monotonic clock
-    // drives the ticks, so that a change of the phone's time does not move them.
-    const monotonicReceiptMs = performance.now() - Math.max(0, Date.now() - receivedAtMs);
-    const updateAge = (): void =>
-      setTick({ receivedAtMs, ageMs: performance.now() - monotonicReceiptMs });
-    updateAge();
-    const timer = setInterval(updateAge, TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isScreenActive, receivedAtMs]);
-
-  return tick.receivedAtMs === receivedAtMs ? tick.ageMs : 0;
-}
+import { useElapsedMs } from './useElapsedMs';
 
 /**
  * Returns the server's time in epoch milliseconds, ticking each second whatever the phone's clock
@@ -33,6 +10,6 @@ export function useElapsedTime(receivedAtMs: number | undefined): number {
  */
 export function useServerNow(snapshot: PositionSnapshot | undefined): number {
   const [mountedAtMs] = useState(Date.now);
-  const elapsedMs = useElapsedTime(snapshot?.receivedAtMs ?? mountedAtMs);
+  const elapsedMs = useElapsedMs(snapshot?.receivedAtMs ?? mountedAtMs);
   return (snapshot ? Date.parse(snapshot.position.serverTime) : mountedAtMs) + elapsedMs;
 }

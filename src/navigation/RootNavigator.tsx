@@ -24,6 +24,9 @@ import type { StackParamList } from './types';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+// From iOS 26, a swipe to the right anywhere goes back, also on a map or the playback slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const NAVIGATION_THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.page },
@@ -39,7 +42,7 @@ export function RootNavigator(): ReactElement | null {
       documentTitle={{ enabled: false }}
       onReady={hideSplashScreen}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {sessionStatus === 'restoreFailed' && (
           <Stack.Screen name="SessionError" component={SessionErrorScreen} />
         )}

@@ -33,7 +33,7 @@ export function TabBar({
     <View
       role="tablist"
       className="flex-row border-t border-border bg-card"
-      style={{ paddingBottom: Math.max(insets.bottom - 8, 4) }}
+      style={{ paddingBottom: Math.max(insets.bottom, 4) }}
     >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;

@@ -2,17 +2,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { api } from '@/api/api';
-import { useCachedExpiry } from '@/hooks/useCachedExpiry';
-import { useCommandFailureNotice } from '@/hooks/useCommandFailureNotice';
-import { usePushGateway } from '@/hooks/usePushGateway';
-import { useUnreadAlarmCount } from '@/hooks/useUnreadAlarmCount';
 import { AlarmsScreen } from '@/screens/Alarms/AlarmsScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
 
 import { TabBar } from './TabBar';
 import type { TabParamList } from './types';
+import { useAlertStatusRefresh } from './useAlertStatusRefresh';
+import { useCachedExpiry } from './useCachedExpiry';
+import { useCommandFailureNotice } from './useCommandFailureNotice';
 import { useFirstDeviceRedirect } from './useFirstDeviceRedirect';
+import { usePushGateway } from './usePushGateway';
+import { useUnreadAlarmCount } from './useUnreadAlarmCount';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -23,6 +24,7 @@ export function TabNavigator(): ReactElement {
   api.useListDevicesQuery();
   useCachedExpiry();
   usePushGateway();
+  useAlertStatusRefresh();
   useCommandFailureNotice();
   useFirstDeviceRedirect();
   const unreadAlarmCount = useUnreadAlarmCount();

@@ -18,7 +18,7 @@ export interface MapMarkerProps {
   size: number;
   accessibilityLabel: string;
   /** Animates changes of `coordinate`; without it the marker moves at once. */
-  shouldGlide?: boolean;
+  shouldAnimate?: boolean;
   /** Must change whenever `children` look different, because Android draws them to a bitmap. */
   appearanceKey?: string;
   zIndex?: number;

@@ -28,3 +28,7 @@ export function showErrorToast(message: string): void {
 export function showInfoToast(message: string): void {
   showToast('info', message);
 }
+
+export function reportSettingsError(request: Promise<void>): void {
+  request.catch(() => showErrorToast('Couldn’t open Settings.'));
+}

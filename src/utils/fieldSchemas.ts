@@ -5,7 +5,7 @@ import { getImeiError, normalizeImei } from './imei';
 export const NICKNAME_MAX_LENGTH = 20;
 export const DISPLAY_NAME_MAX_LENGTH = 30;
 export const PASSWORD_MIN_LENGTH = 8;
-export const PASSWORD_MAX_LENGTH = 128;
+const PASSWORD_MAX_LENGTH = 128;
 
 /** Counts code points, as the server does; `length` counts an emoji twice. */
 export function countCharacters(text: string): number {

@@ -22,7 +22,6 @@ export interface MapPoint {
 }
 
 export const CAMERA_DURATION_MS = 1_000;
-export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 19;
 const SINGLE_POINT_ZOOM = 16;
 const WORLD_SIZE_POINTS = 256;

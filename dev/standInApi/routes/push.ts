@@ -1,13 +1,6 @@
-import type { ConfirmEmailRequest, EmailConfirmationRequest } from '@/api/generated';
+import { NO_CONTENT, type Routes } from '../route';
 
-import { createErrorResponse, NO_CONTENT, type Routes } from '../route';
-import type { StandInApiState } from '../state';
-
-export const EMAIL_CONFIRMATION_CODE = '246810';
 const PAGE_SIZE = 100;
-
-/** The address to which the last code was sent. */
-const pendingEmails = new WeakMap<StandInApiState, string | null>();
 
 export const pushRoutes: Routes = {
   'PUT /push/registration': () => NO_CONTENT,
@@ -20,22 +13,4 @@ export const pushRoutes: Routes = {
   },
 
   'POST /push/test': () => NO_CONTENT,
-
-  'POST /account/email/code': (state, { body }) => {
-    const { email, currentPassword } = body as EmailConfirmationRequest;
-    if (email && currentPassword !== state.password) {
-      return createErrorResponse(403, 'wrong_password');
-    }
-    pendingEmails.set(state, email ?? state.user.email);
-    return NO_CONTENT;
-  },
-
-  'POST /account/email/confirm': (state, { body }) => {
-    const email = pendingEmails.get(state);
-    if (!email || (body as ConfirmEmailRequest).code !== EMAIL_CONFIRMATION_CODE) {
-      return createErrorResponse(400, 'invalid_code');
-    }
-    state.user = { ...state.user, email, isEmailConfirmed: true };
-    return { status: 200, body: state.user };
-  },
 };

@@ -7,7 +7,6 @@ import { interpolateCoordinate } from '@/utils/geodesy';
 import {
   getFocusCamera,
   MAX_ZOOM,
-  MIN_ZOOM,
   unprojectPoint,
   type MapCamera,
   type MapSize,
@@ -16,6 +15,8 @@ import {
 import { ViewportContext } from './mapContext';
 import { TOWN_CAMERA } from './town';
 import { GROUND_COLOR, TownLayer } from './TownLayer';
+
+const MIN_ZOOM = 2;
 
 const OVERVIEW_CAMERA = { ...TOWN_CAMERA, zoom: 14 };
 const WHEEL_PIXELS_PER_ZOOM_LEVEL = 300;

@@ -16,13 +16,17 @@ export function StandInMarker({
   coordinate: { lat, lng },
   size,
   accessibilityLabel,
-  shouldGlide = false,
+  shouldAnimate = false,
   zIndex = 0,
   children,
 }: MapMarkerProps): ReactElement {
   const viewport = use(ViewportContext);
   useOverlayRecord({ kind: 'marker', label: accessibilityLabel, coordinates: [{ lat, lng }] });
-  const coordinate = useEasedValue({ lat, lng }, interpolateCoordinate, shouldGlide && !!viewport);
+  const coordinate = useEasedValue(
+    { lat, lng },
+    interpolateCoordinate,
+    shouldAnimate && !!viewport,
+  );
   const { x, y } = viewport ? getViewPoint(viewport, coordinate) : { x: -size, y: -size };
 
   return (

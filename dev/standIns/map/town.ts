@@ -54,13 +54,13 @@ export function buildStreetLabels(): StreetLabel[] {
       const start = points[index]!;
       const x = (start.x + end.x) / 2;
       const y = (start.y + end.y) / 2;
-      const isCrowded = labels.some(
+      const overlapsLabel = labels.some(
         (label) =>
           Math.hypot(label.x - x, label.y - y) <
           (label.name === name ? MIN_REPEAT_DISTANCE_POINTS : MIN_LABEL_DISTANCE_POINTS),
       );
       const angleDegrees = (Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI;
-      if (!isCrowded) labels.push({ name, x, y, angleDegrees });
+      if (!overlapsLabel) labels.push({ name, x, y, angleDegrees });
     });
   }
   return labels;

@@ -20,7 +20,7 @@ export function CameraStep({ flow, initialFacing }: CameraStepProps): ReactEleme
   const [facing, setFacing] = useState(initialFacing);
   const [isReady, setIsReady] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
-  const showFailure = (): void => flow.showStep({ name: 'source', problem: 'cameraFailed' });
+  const showFailure = (): void => flow.showStep({ name: 'source', errorCode: 'cameraFailed' });
 
   function takePhoto(): void {
     setIsCapturing(true);

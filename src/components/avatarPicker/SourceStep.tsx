@@ -7,9 +7,9 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
-import type { AvatarFlow, SourceProblem } from './avatarFlow';
+import type { AvatarFlow, SourceErrorCode } from './avatarFlow';
 
-const PROBLEM_MESSAGES: Record<SourceProblem, string> = {
+const SOURCE_ERROR_MESSAGES: Record<SourceErrorCode, string> = {
   cameraDenied: 'Camera access is off. Allow it in Settings to take a photo.',
   cameraFailed: 'The camera isn’t working. Try again, or choose from your library.',
   unreadablePhoto: 'We couldn’t open that photo. Choose another one.',
@@ -17,7 +17,7 @@ const PROBLEM_MESSAGES: Record<SourceProblem, string> = {
 
 interface SourceStepProps {
   flow: AvatarFlow;
-  problem?: SourceProblem;
+  errorCode?: SourceErrorCode;
   /** True while the system's picker is open and while its photo is being prepared. */
   isPicking?: boolean;
   onOpenSettings: () => void;
@@ -25,14 +25,16 @@ interface SourceStepProps {
 
 export function SourceStep({
   flow,
-  problem,
+  errorCode,
   isPicking = false,
   onOpenSettings,
 }: SourceStepProps): ReactElement {
   return (
     <>
-      {problem && <Banner tone="warning" icon="alert-circle" message={PROBLEM_MESSAGES[problem]} />}
-      {problem === 'cameraDenied' && (
+      {errorCode && (
+        <Banner tone="warning" icon="alert-circle" message={SOURCE_ERROR_MESSAGES[errorCode]} />
+      )}
+      {errorCode === 'cameraDenied' && (
         <Button icon="cog-outline" label="Open Settings" onPress={onOpenSettings} />
       )}
       <View>

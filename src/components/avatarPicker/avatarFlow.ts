@@ -1,9 +1,9 @@
 import type { AvatarImage } from '@/services/imagePicker';
 
-export type SourceProblem = 'cameraDenied' | 'cameraFailed' | 'unreadablePhoto';
+export type SourceErrorCode = 'cameraDenied' | 'cameraFailed' | 'unreadablePhoto';
 
 export type AvatarStep =
-  | { name: 'source'; problem?: SourceProblem }
+  | { name: 'source'; errorCode?: SourceErrorCode }
   | { name: 'library' }
   | { name: 'camera' }
   | { name: 'review'; image: AvatarImage }

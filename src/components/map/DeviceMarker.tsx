@@ -39,7 +39,7 @@ export function DeviceMarker({
 
   return (
     <Marker
-      shouldGlide
+      shouldAnimate
       coordinate={coordinate}
       size={MARKER_SIZE}
       zIndex={10}

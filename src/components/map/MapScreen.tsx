@@ -10,7 +10,7 @@ import type { Coordinate } from '@/utils/geodesy';
 import type { IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 
-/** The sheet yields this much map to the subject, as long as it keeps MIN_SHEET_HEIGHT. */
+/** The minimum visible map height, as long as the sheet keeps MIN_SHEET_HEIGHT. */
 const MIN_MAP_HEIGHT = 88;
 const MIN_SHEET_HEIGHT = 180;
 const MAX_SHEET_FRACTION = 0.6;

@@ -5,9 +5,9 @@ import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { ErrorView } from '@/components/ErrorView';
 import { FindVehicleButton } from '@/components/FindVehicleButton';
-import { Header } from '@/components/Header';
 import { MapScreen } from '@/components/map/MapScreen';
 import { MapTitle } from '@/components/map/MapTitle';
+import { MessagePage } from '@/components/MessagePage';
 import { MessageView } from '@/components/MessageView';
 import { ServiceExpiredView } from '@/components/ServiceExpiredView';
 import { Skeleton } from '@/components/Skeleton';
@@ -45,8 +45,7 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
   }
 
   return (
-    <View className="flex-1 bg-page">
-      <Header title="Alarm" onBack={navigation.goBack} />
+    <MessagePage title="Alarm">
       {state.status === 'loaded' && (
         <ScrollView contentContainerClassName="p-gutter">
           <View className="gap-3 rounded-card bg-card p-4">
@@ -87,6 +86,6 @@ export function AlarmDetailScreen({ navigation, route }: ScreenProps<'AlarmDetai
           />
         </MessageView>
       )}
-    </View>
+    </MessagePage>
   );
 }

@@ -19,8 +19,8 @@ import { AlarmRow } from './AlarmRow';
 import { EmptyAlarmsView } from './EmptyAlarmsView';
 import { useAlarmList } from './useAlarmList';
 
-function isOnSameDay(alarm: Alarm, neighbour: Alarm | undefined): boolean {
-  return neighbour !== undefined && isSameDay(alarm.ts, neighbour.ts);
+function isOnSameDay(alarm: Alarm, adjacentAlarm: Alarm | undefined): boolean {
+  return adjacentAlarm !== undefined && isSameDay(alarm.ts, adjacentAlarm.ts);
 }
 
 export function AlarmList({

@@ -121,6 +121,14 @@ describe('unread badge', () => {
     expect(screen.queryByRole('tab', { name: /unread/ })).not.toBeOnTheScreen();
   });
 
+  it('limits Mark all read to the alarms that have loaded', async () => {
+    await openAlarms(buildAlarms(2));
+    await advanceTime(5_000);
+    await pressButton('Mark all read');
+    const [{ query }] = app.api.getRequests('POST /alarms/read-all');
+    expect(Date.parse(query.receivedUntil) - Date.parse(TEST_NOW)).toBeLessThan(5_000);
+  });
+
   it('stays when Mark all read fails', async () => {
     await openAlarms(buildAlarms(2));
     app.api.isReachable = false;

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DeliveryCheckRow } from '@/components/DeliveryCheckRow';
+import { DeliveryLimitsNote } from '@/components/DeliveryLimitsNote';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Skeleton } from '@/components/Skeleton';
 import { useAlertDelivery, type AlertDelivery } from '@/hooks/useAlertDelivery';
+import { useDeliveryChecks } from '@/hooks/useDeliveryChecks';
+import { TEST_ALERT_MESSAGES, useTestAlert } from '@/hooks/useTestAlert';
 import type { ScreenProps } from '@/navigation/types';
 
 import { AlertIntroduction } from './AlertIntroduction';
-import { DeliveryCheckRow } from './DeliveryCheckRow';
-import { DeliveryLimitsNote } from './DeliveryLimitsNote';
-import { useDeliveryChecks } from './useDeliveryChecks';
-import { TEST_ALERT_MESSAGES, useTestAlert } from './useTestAlert';
 
 const TITLE = 'Set up alerts';
 

@@ -5,7 +5,7 @@ import { api } from '@/api/api';
 import { getErrorMessage } from '@/api/errors';
 import type { EmailConfirmationRequest } from '@/api/generated';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
+import { CodeField } from '@/components/CodeField';
 import { FormNotice } from '@/components/FormNotice';
 import { SubmitButton } from '@/components/SubmitButton';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -69,15 +69,9 @@ export function CodeStep({ email, request, onBack, onConfirmed }: CodeStepProps)
       }
     >
       <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
-      <FormField
+      <CodeField
         autoFocus
         control={form.control}
-        name="code"
-        label="Code"
-        icon="numeric"
-        placeholder="6 digits"
-        inputMode="numeric"
-        autoComplete="one-time-code"
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />

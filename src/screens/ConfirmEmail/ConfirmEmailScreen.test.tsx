@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '@dev/standInApi/factories';
 import { createErrorResponse } from '@dev/standInApi/route';
-import { EMAIL_CONFIRMATION_CODE } from '@dev/standInApi/routes/push';
+import { EMAIL_CONFIRMATION_CODE } from '@dev/standInApi/routes/email';
 import { createTestApp, fillField, openTab, pressButton, renderApp } from '@dev/testing/renderApp';
 
 const CODE_ROUTE = 'POST /account/email/code';

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { getErrorMessage, hasErrorCode } from '@/api/errors';
 import type { Device } from '@/api/generated';
 import { DeviceGoneView } from '@/components/DeviceGoneView';
 import { ErrorView } from '@/components/ErrorView';
-import { Header } from '@/components/Header';
+import { MessagePage } from '@/components/MessagePage';
 import { MessageView } from '@/components/MessageView';
 import { ServiceExpiredView } from '@/components/ServiceExpiredView';
 import { useDevice } from '@/hooks/useDevice';
@@ -20,20 +19,10 @@ import { LoadingView } from './LoadingView';
 import { useLocationAccess } from './useLocationAccess';
 import { useVehicleTarget } from './useVehicleTarget';
 
-function MessagePage({ children }: { children: ReactNode }): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <View className="flex-1 bg-page">
-      <Header title={SCREEN_TITLE} onBack={navigation.goBack} />
-      {children}
-    </View>
-  );
-}
-
 function DeviceGonePage(): ReactElement {
   const navigation = useNavigation();
   return (
-    <MessagePage>
+    <MessagePage title={SCREEN_TITLE}>
       <DeviceGoneView onBack={navigation.goBack} />
     </MessagePage>
   );
@@ -49,7 +38,7 @@ function DeviceView({ device }: { device: Device }): ReactElement {
   if (hasErrorCode(error, 'device_not_found')) return <DeviceGonePage />;
   if (device.isExpired) {
     return (
-      <MessagePage>
+      <MessagePage title={SCREEN_TITLE}>
         <ServiceExpiredView onRenew={renewService} />
       </MessagePage>
     );
@@ -66,7 +55,7 @@ function DeviceView({ device }: { device: Device }): ReactElement {
   }
   if (error !== undefined) {
     return (
-      <MessagePage>
+      <MessagePage title={SCREEN_TITLE}>
         <ErrorView
           title="Couldn’t get your bike’s position"
           message={getErrorMessage(error)}
@@ -77,7 +66,7 @@ function DeviceView({ device }: { device: Device }): ReactElement {
   }
   if (!snapshot) return <LoadingView />;
   return (
-    <MessagePage>
+    <MessagePage title={SCREEN_TITLE}>
       <MessageView
         icon="satellite-variant"
         title="No position yet"

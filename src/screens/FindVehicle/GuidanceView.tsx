@@ -7,7 +7,8 @@ import { useIsShortWindow } from '@/components/useIsShortWindow';
 
 import { FindVehicleMap } from './FindVehicleMap';
 import { LocationActions } from './LocationActions';
-import { getNoRouteReason, LocationStatus } from './LocationStatus';
+import { LocationStatus } from './LocationStatus';
+import { getNoRouteReason } from './noRouteReason';
 import { RouteOverlay } from './RouteOverlay';
 import { RouteSummary } from './RouteSummary';
 import { TargetBanner } from './TargetBanner';

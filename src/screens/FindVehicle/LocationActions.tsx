@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 
-import type { NoRouteReason } from './LocationStatus';
+import type { NoRouteReason } from './noRouteReason';
 
 interface LocationActionsProps {
   reason: NoRouteReason;

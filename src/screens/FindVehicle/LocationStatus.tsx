@@ -5,12 +5,8 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { colors } from '@/constants/theme';
 
+import type { NoRouteReason } from './noRouteReason';
 import { SummaryCircle, SummaryRow } from './SummaryRow';
-import type { AccessState } from './useLocationAccess';
-
-/** The reasons for which there is no route. */
-export type NoRouteReason =
-  'asking' | 'denied' | 'blocked' | 'servicesOff' | 'waiting' | 'timedOut';
 
 const LOCATION_OFF_CONTENT = {
   graphic: <IconTile icon="map-marker-off" tone="warning" size={52} />,
@@ -47,12 +43,6 @@ const CONTENT: Record<NoRouteReason, { graphic: ReactElement; title: string; cap
     caption: 'Move towards open sky. We’ll keep looking.',
   },
 };
-
-export function getNoRouteReason(access: AccessState, hasTimedOut: boolean): NoRouteReason {
-  if (access === 'checking') return 'waiting';
-  if (access === 'precise' || access === 'approximate') return hasTimedOut ? 'timedOut' : 'waiting';
-  return access;
-}
 
 export function LocationStatus({ reason }: { reason: NoRouteReason }): ReactElement {
   const { graphic, title, caption } = CONTENT[reason];

@@ -38,7 +38,7 @@ export function RouteOverlay({ phonePosition, destination }: RouteOverlayProps):
         accessibilityLabel="Route to your vehicle"
       />
       <Marker
-        shouldGlide
+        shouldAnimate
         appearanceKey={color}
         coordinate={coordinate}
         size={36}

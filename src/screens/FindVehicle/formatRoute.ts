@@ -1,6 +1,6 @@
 import { formatDuration } from '@/utils/formatTime';
 
-const KILOMETRE_THRESHOLD_METERS = 500;
+const KILOMETER_THRESHOLD_METERS = 500;
 const MAX_WALKING_DISTANCE_METERS = 5_000;
 const WALKING_METERS_PER_MINUTE = 80;
 
@@ -41,7 +41,7 @@ export function formatRelativeDirection(angleDegrees: number): string {
 /** "213" and "m" below 500 m; from there "0.8" and "km". */
 export function formatRouteDistance(distanceMeters: number): { value: string; unit: string } {
   const roundedMeters = Math.round(distanceMeters);
-  return roundedMeters < KILOMETRE_THRESHOLD_METERS
+  return roundedMeters < KILOMETER_THRESHOLD_METERS
     ? { value: String(roundedMeters), unit: 'm' }
     : { value: (distanceMeters / 1_000).toFixed(1), unit: 'km' };
 }

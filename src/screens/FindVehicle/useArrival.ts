@@ -11,7 +11,7 @@ const ARRIVAL_RADIUS_METERS = 20;
 /** Wider than the arrival radius, so that GPS jitter does not toggle the view. */
 const DEPARTURE_RADIUS_METERS = 30;
 /** The haptic and the announcement repeat only after the rider has certainly been this far away. */
-const REARM_DISTANCE_METERS = 40;
+const FEEDBACK_RESET_DISTANCE_METERS = 40;
 /** A walking rider covers about 7 m in this time. */
 const MAX_ARRIVAL_FIX_AGE_MS = 5_000;
 
@@ -62,7 +62,7 @@ export function useArrival(
     phonePosition !== null && isWithinArrivalRadius(phonePosition, distanceMeters, wasNear);
   const isFar =
     phonePosition?.quality === 'fresh' &&
-    distanceMeters - (phonePosition.accuracyMeters ?? Infinity) > REARM_DISTANCE_METERS;
+    distanceMeters - (phonePosition.accuracyMeters ?? Infinity) > FEEDBACK_RESET_DISTANCE_METERS;
   if (isNear !== wasNear) setWasNear(isNear);
 
   const arrivalIfNear = target.isPositionCertain ? CONFIRMED_ARRIVAL : QUALIFIED_ARRIVAL;

@@ -4,7 +4,7 @@ import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import { useOpenAppSettings } from '@/hooks/useOpenAppSettings';
 import type { LocationAccess } from '@/services/phoneLocation';
 import { useServices } from '@/services/ServicesContext';
-import { showErrorToast } from '@/utils/feedback';
+import { reportSettingsError } from '@/utils/feedback';
 
 /** Android's quick settings switch location without sending the app to the background. */
 const RECHECK_INTERVAL_MS = 3_000;
@@ -71,7 +71,7 @@ export function useLocationAccess({ isEnabled }: { isEnabled: boolean }): Locati
   function openSettings(): void {
     hasOpenedSettings.current = true;
     if (access !== 'servicesOff') return openAppSettings();
-    externalApps.openLocationSettings().catch(() => showErrorToast('Couldn’t open Settings.'));
+    reportSettingsError(externalApps.openLocationSettings());
   }
 
   return { access, requestAccess: () => void requestAccess(), openSettings };

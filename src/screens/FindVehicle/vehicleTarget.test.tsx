@@ -101,11 +101,17 @@ describe('before the tracker’s first fix', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading the position' })).toBeOnTheScreen();
   });
 
-  it('says that there is no position, and leaves the phone’s location off', async () => {
+  it('says that there is no position', async () => {
     const app = createFindVehicleApp('precise', NO_FIX);
     await openFindVehicle(app);
 
     expect(screen.getByText('No position yet')).toBeOnTheScreen();
+  });
+
+  it('leaves the phone’s location off', async () => {
+    const app = createFindVehicleApp('precise', NO_FIX);
+    await openFindVehicle(app);
+
     expect(app.services.phoneLocation.subscriptionCount).toBe(0);
   });
 
@@ -140,11 +146,16 @@ describe('the device’s service', () => {
     return app;
   }
 
-  it('replaces the data and stops the phone’s location when it expires', async () => {
-    const app = await openAndExpireService();
+  it('replaces the data when it expires', async () => {
+    await openAndExpireService();
 
     expect(screen.getByText('Service expired')).toBeOnTheScreen();
     expect(screen.queryByText(/Market Street/)).not.toBeOnTheScreen();
+  });
+
+  it('stops the phone’s location when it expires', async () => {
+    const app = await openAndExpireService();
+
     expect(app.services.phoneLocation.subscriptionCount).toBe(0);
   });
 

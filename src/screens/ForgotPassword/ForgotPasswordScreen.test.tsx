@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { createErrorResponse } from '@dev/standInApi/route';
 import { PASSWORD_RESET_CODE } from '@dev/standInApi/routes/account';
@@ -66,4 +67,14 @@ it('says how long to wait after too many codes', async () => {
   app.api.overrides.set(CODE_ROUTE, { ...response, headers: { 'retry-after': '600' } });
   await pressButton('Send code');
   expect(screen.getByText('Too many attempts. Try again in 10 min.')).toBeOnTheScreen();
+});
+
+it('goes back one step with Android’s Back', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await pressButton('Send code');
+
+  act(() => void addEventListener.mock.lastCall?.[1]());
+
+  const expectedTitle = Platform.OS === 'android' ? 'Forgot password' : 'New password';
+  expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { api } from '@/api/api';
 import { getErrorMessage } from '@/api/errors';
 import { Button } from '@/components/Button';
-import { FormField } from '@/components/FormField';
+import { CodeField } from '@/components/CodeField';
 import { FormIntroduction } from '@/components/FormIntroduction';
 import { FormNotice } from '@/components/FormNotice';
 import { NewPasswordField } from '@/components/NewPasswordField';
@@ -77,14 +77,10 @@ export function NewPasswordStep({ identifier, onBack }: NewPasswordStepProps): R
         message={`If the account for ${identifier} has a confirmed e-mail address, a code is on its way. Look in your spam folder too.`}
       />
       <FormNotice isOnline={form.isOnline} errorMessage={form.errorMessage} />
-      <FormField
+      <CodeField
         control={form.control}
-        name="code"
-        label="Code"
-        icon="numeric"
-        hint="6 digits. It works for 15 minutes."
-        inputMode="numeric"
-        autoComplete="one-time-code"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <NewPasswordField form={form} />

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { DeviceGoneView } from '@/components/DeviceGoneView';
-import { Header } from '@/components/Header';
+import { MessagePage } from '@/components/MessagePage';
 import { ServiceExpiredView } from '@/components/ServiceExpiredView';
 import { useDevice } from '@/hooks/useDevice';
 import { useRenewService } from '@/hooks/useRenewService';
@@ -36,13 +35,12 @@ export function HistoryTrackScreen({
     );
   }
   return (
-    <View className="flex-1 bg-page">
-      <Header title={TITLE} onBack={navigation.goBack} />
+    <MessagePage title={TITLE}>
       {device ? (
         <ServiceExpiredView onRenew={renewService} />
       ) : (
         <DeviceGoneView onBack={navigation.goBack} />
       )}
-    </View>
+    </MessagePage>
   );
 }

@@ -36,7 +36,7 @@ interface PlaybackProviderProps {
 const PlaybackContext = createContext<Playback | null>(null);
 const ElapsedMsContext = createContext(0);
 
-/** Owns the playback clock. A frame re-renders only the components that call useElapsedMs. */
+/** Owns the playback clock. A frame re-renders only the components that call usePlaybackTimeMs. */
 export function PlaybackProvider({
   durationMs,
   resetKey,
@@ -104,6 +104,6 @@ export function usePlayback(): Playback {
 }
 
 /** Returns the playback time, and re-renders the caller on every frame. */
-export function useElapsedMs(): number {
+export function usePlaybackTimeMs(): number {
   return use(ElapsedMsContext);
 }

@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import { formatTime } from '@/utils/formatTime';
 
 import { formatFrame, formatShortDate } from './formatTrack';
-import { useElapsedMs, usePlayback } from './PlaybackProvider';
+import { usePlaybackTimeMs, usePlayback } from './PlaybackProvider';
 import { SpeedGraph } from './SpeedGraph';
 import { getFrame, type Timeline } from './timeline';
 
@@ -55,7 +55,7 @@ const BoundLabel = memo(function BoundLabel({ text }: { text: string }) {
  */
 export function PlaybackSlider({ timeline }: { timeline: Timeline }): ReactElement {
   const { seekTo, isPlaying } = usePlayback();
-  const elapsedMs = useElapsedMs();
+  const elapsedMs = usePlaybackTimeMs();
   const { points, durationMs } = timeline;
   const startEpochMs = points[0]!.epochMs;
   const endEpochMs = points.at(-1)!.epochMs;

@@ -5,17 +5,17 @@ import { colors } from '@/constants/theme';
 import { useServices } from '@/services/ServicesContext';
 import type { Coordinate } from '@/utils/geodesy';
 
-import { useElapsedMs, usePlayback } from './PlaybackProvider';
-import { getFrame, getTravelledLine, type Timeline } from './timeline';
+import { usePlaybackTimeMs, usePlayback } from './PlaybackProvider';
+import { getFrame, getTraveledLine, type Timeline } from './timeline';
 import { TrackPin } from './TrackPin';
 
 const LINE_WIDTH = 5;
 
-interface TravelledLineProps {
+interface TraveledLineProps {
   coordinates: readonly Coordinate[];
 }
 
-const TravelledLine = memo(function TravelledLine({ coordinates }: TravelledLineProps) {
+const TraveledLine = memo(function TraveledLine({ coordinates }: TraveledLineProps) {
   const { Polyline } = useServices().map;
   return (
     <Polyline
@@ -30,14 +30,14 @@ const TravelledLine = memo(function TravelledLine({ coordinates }: TravelledLine
 
 /** A completed chunk keeps its `coordinates`, so a frame sends the map only the tail and the pin. */
 function PlaybackLayer({ timeline }: { timeline: Timeline }): ReactElement {
-  const frame = getFrame(timeline, useElapsedMs());
-  const { completedChunkCount, tail } = getTravelledLine(timeline, frame);
+  const frame = getFrame(timeline, usePlaybackTimeMs());
+  const { completedChunkCount, tail } = getTraveledLine(timeline, frame);
   return (
     <>
       {timeline.chunks.slice(0, completedChunkCount).map(({ startIndex, points }) => (
-        <TravelledLine key={startIndex} coordinates={points} />
+        <TraveledLine key={startIndex} coordinates={points} />
       ))}
-      <TravelledLine coordinates={tail} />
+      <TraveledLine coordinates={tail} />
       <TrackPin kind="playback" coordinate={frame.coordinate} />
     </>
   );

@@ -1,6 +1,6 @@
 import { buildSegment, MORNING_TRIP, NOON_TRIP } from '@dev/testing/historyTrack';
 
-import { buildTimeline, CHUNK_STEP_COUNT, getFrame, getTravelledLine } from './timeline';
+import { buildTimeline, CHUNK_STEP_COUNT, getFrame, getTraveledLine } from './timeline';
 
 function buildTwoPointTimeline(first, second) {
   const segment = buildSegment({ pointCount: 2 });
@@ -48,7 +48,7 @@ it.each([1, 2, CHUNK_STEP_COUNT + 1, CHUNK_STEP_COUNT + 2, 5_000])(
 
 it('starts a new tail after a gap', () => {
   const timeline = buildTimeline([MORNING_TRIP, NOON_TRIP]);
-  expect(getTravelledLine(timeline, getFrame(timeline, 605_000))).toMatchObject({
+  expect(getTraveledLine(timeline, getFrame(timeline, 605_000))).toMatchObject({
     completedChunkCount: 1,
     tail: [{ lat: 48, lng: 11.6 }, { lat: expect.closeTo(48.0005, 8) }],
   });

@@ -86,7 +86,7 @@ export function getFrame({ points }: Timeline, elapsedMs: number): PlaybackFrame
 }
 
 /** Splits the travelled line into whole chunks and the tail that ends at the frame's coordinate. */
-export function getTravelledLine(
+export function getTraveledLine(
   { chunks }: Timeline,
   { pointIndex, coordinate }: PlaybackFrame,
 ): { completedChunkCount: number; tail: Coordinate[] } {

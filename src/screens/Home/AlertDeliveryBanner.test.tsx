@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestApp, renderApp, setAppState } from '@dev/testing/renderApp';
 
-function arrangeApp(status, isEmailConfirmed = false) {
+function createAppWithAlertStatus(status, isEmailConfirmed = false) {
   const app = createTestApp();
   app.addDevice();
   app.api.state.user.isEmailConfirmed = isEmailConfirmed;
@@ -17,7 +17,7 @@ it.each([
   [{ backgroundMode: 'unavailable' }, 'Alerts need the app open'],
   [{ backgroundMode: 'batteryRestricted' }, 'Alerts may be late'],
 ])('warns about %j without e-mail backup', async (status, expectedWarning) => {
-  await renderApp(arrangeApp(status));
+  await renderApp(createAppWithAlertStatus(status));
   expect(screen.getByText(expectedWarning)).toBeOnTheScreen();
 });
 
@@ -25,19 +25,19 @@ it.each([
   [{ permission: 'granted', backgroundMode: 'unrestricted' }, false],
   [{ permission: 'granted', backgroundMode: 'unavailable' }, true],
 ])('does not warn about %j when the e-mail confirmation is %s', async (status, isConfirmed) => {
-  await renderApp(arrangeApp(status, isConfirmed));
+  await renderApp(createAppWithAlertStatus(status, isConfirmed));
   expect(screen.queryByRole('button', { name: 'Set up' })).toBeNull();
 });
 
 it('does not count a confirmed address when the server sends no mail', async () => {
-  const app = arrangeApp({ permission: 'blocked' }, true);
+  const app = createAppWithAlertStatus({ permission: 'blocked' }, true);
   app.api.state.serverConfig.isMailEnabled = false;
   await renderApp(app);
   expect(screen.getByText('Alerts are off')).toBeOnTheScreen();
 });
 
 it('goes away on return from the system settings', async () => {
-  const app = arrangeApp({ permission: 'blocked' });
+  const app = createAppWithAlertStatus({ permission: 'blocked' });
   await renderApp(app);
   await setAppState('background');
   app.services.alertSettings.status.permission = 'granted';

@@ -16,10 +16,10 @@ import { NO_FIX_APPEARANCE } from '@/constants/deviceStatus';
 import { deviceSelected } from '@/store/devicesSlice';
 import { useAppDispatch } from '@/store/hooks';
 
-type RefreshState = 'loading' | 'failed' | 'loaded';
+type DeviceListStatus = 'loading' | 'failed' | 'loaded';
 
 /** Reloads the devices on mount, because the stored list's statuses may be hours old. */
-function useDeviceRefresh(): RefreshState {
+function useDeviceRefresh(): DeviceListStatus {
   const [listDevices, { isSuccess, isError, isFetching }] = api.useLazyListDevicesQuery();
   useEffect(() => void listDevices(), [listDevices]);
   if (isFetching) return 'loading';
@@ -29,13 +29,13 @@ function useDeviceRefresh(): RefreshState {
 
 interface DeviceStatusPillProps {
   device: Device;
-  refreshState: RefreshState;
+  listStatus: DeviceListStatus;
 }
 
-function DeviceStatusPill({ device, refreshState }: DeviceStatusPillProps): ReactElement {
+function DeviceStatusPill({ device, listStatus }: DeviceStatusPillProps): ReactElement {
   if (device.isExpired) return <Pill tone="danger" icon="calendar-remove" label="Expired" />;
-  if (refreshState === 'loading') return <Skeleton className="h-[31px] w-24 rounded-full" />;
-  if (refreshState === 'failed') {
+  if (listStatus === 'loading') return <Skeleton className="h-[31px] w-24 rounded-full" />;
+  if (listStatus === 'failed') {
     return <Pill tone="warning" icon="cloud-off-outline" label="Status unknown" />;
   }
   if (device.lastFixAt === null) return <Pill {...NO_FIX_APPEARANCE} />;
@@ -55,7 +55,7 @@ export function DeviceSwitcherSheet({
 }: DeviceSwitcherSheetProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const refreshState = useDeviceRefresh();
+  const listStatus = useDeviceRefresh();
 
   return (
     <ModalSheet title="Your devices" onClose={onClose}>
@@ -77,7 +77,7 @@ export function DeviceSwitcherSheet({
               <View className="flex-1 gap-0.5">
                 <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
                   <Text variant="strong">{device.nickname}</Text>
-                  <DeviceStatusPill device={device} refreshState={refreshState} />
+                  <DeviceStatusPill device={device} listStatus={listStatus} />
                 </View>
                 {device.address !== null && (
                   <Text variant="caption" color="muted" numberOfLines={1}>

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { DeliveryCheckRow } from '@/components/DeliveryCheckRow';
+import { DeliveryLimitsNote } from '@/components/DeliveryLimitsNote';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { Skeleton } from '@/components/Skeleton';
 import { useAlertDelivery, type AlertDelivery } from '@/hooks/useAlertDelivery';
-
-import { DeliveryCheckRow } from '../AlertSetup/DeliveryCheckRow';
-import { DeliveryLimitsNote } from '../AlertSetup/DeliveryLimitsNote';
-import { useDeliveryChecks } from '../AlertSetup/useDeliveryChecks';
-import { TEST_ALERT_MESSAGES, useTestAlert } from '../AlertSetup/useTestAlert';
+import { useDeliveryChecks } from '@/hooks/useDeliveryChecks';
+import { TEST_ALERT_MESSAGES, useTestAlert } from '@/hooks/useTestAlert';
 
 const TEST_ALERT_TONES = {
   idle: 'neutral',

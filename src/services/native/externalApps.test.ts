@@ -38,7 +38,7 @@ it('opens the location switch on Android and the app’s page on iOS', async () 
   );
 });
 
-it('resolves when the share sheet is dismissed', async () => {
+it('passes the text to the share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
 
   await nativeExternalApps.shareText('A position');

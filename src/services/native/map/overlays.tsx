@@ -21,14 +21,14 @@ export function NativeMarker({
   coordinate: { lat, lng },
   size,
   accessibilityLabel,
-  shouldGlide = false,
+  shouldAnimate = false,
   appearanceKey,
   zIndex,
   children,
 }: MapMarkerProps): ReactElement {
   const markerRef = useRef<MapMarker>(null);
   // animateMarkerToCoordinate takes the long way across the antimeridian.
-  const coordinate = useEasedValue({ lat, lng }, interpolateCoordinate, shouldGlide);
+  const coordinate = useEasedValue({ lat, lng }, interpolateCoordinate, shouldAnimate);
 
   useEffect(() => {
     // One frame later, the changed children have been mounted natively.

@@ -16,7 +16,7 @@ jest.mock('expo-background-task', () => ({
   unregisterTaskAsync: jest.fn(async () => undefined),
 }));
 
-function arrangePhone(
+function createDeliveryWithStatus(
   appState = 'active',
   permission = 'granted',
   backgroundMode = 'unrestricted',
@@ -42,7 +42,7 @@ it.each([
 });
 
 it('schedules the task that it defined', async () => {
-  await arrangePhone().start();
+  await createDeliveryWithStatus().start();
   const [taskName] = defineTask.mock.lastCall;
   expect(registerTaskAsync).toHaveBeenCalledWith(taskName, { minimumInterval: 15 });
 });
@@ -55,19 +55,19 @@ it.each([
 ])(
   'when %s, %s and %s, starts the Android service: %s',
   async (state, permission, mode, expected) => {
-    await arrangePhone(state, permission, mode).start();
+    await createDeliveryWithStatus(state, permission, mode).start();
     expect(isServiceStarted()).toBe(expected && Platform.OS === 'android');
   },
 );
 
 it('does not start the service after a stop that overtook the start', async () => {
-  const backgroundDelivery = arrangePhone();
+  const backgroundDelivery = createDeliveryWithStatus();
   await Promise.all([backgroundDelivery.start(), backgroundDelivery.stop()]);
   expect(isServiceStarted()).toBe(false);
 });
 
 it('keeps the headless task pending until the stop', async () => {
-  const backgroundDelivery = arrangePhone();
+  const backgroundDelivery = createDeliveryWithStatus();
   const [runService] = notifee.registerForegroundService.mock.lastCall;
   const onTaskEnd = jest.fn();
   void runService().then(onTaskEnd);
@@ -79,7 +79,7 @@ it('keeps the headless task pending until the stop', async () => {
 });
 
 it('stops the service and the task', async () => {
-  await arrangePhone().stop();
+  await createDeliveryWithStatus().stop();
   expect(notifee.stopForegroundService).toHaveBeenCalled();
   expect(unregisterTaskAsync).toHaveBeenCalled();
 });

@@ -6,7 +6,7 @@ import { devicesExpired, selectDevices } from '@/store/devicesSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 /** The phone does not know the service's time zone. By then, a day has ended in all of them. */
-const HOURS_UNTIL_DAY_ENDS_EVERYWHERE = 36;
+const MAX_DAY_END_OFFSET_HOURS = 36;
 
 /** Applies the cached expiry dates while the server, which otherwise decides, cannot be reached. */
 export function useCachedExpiry(): void {
@@ -19,8 +19,7 @@ export function useCachedExpiry(): void {
     const imeis = (devices ?? [])
       .filter(
         ({ isExpired, expiresAt }) =>
-          !isExpired &&
-          addHours(`${expiresAt}T00:00:00Z`, HOURS_UNTIL_DAY_ENDS_EVERYWHERE) < new Date(),
+          !isExpired && addHours(`${expiresAt}T00:00:00Z`, MAX_DAY_END_OFFSET_HOURS) < new Date(),
       )
       .map(({ imei }) => imei);
     if (imeis.length > 0) dispatch(devicesExpired(imeis));

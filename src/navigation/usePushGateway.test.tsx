@@ -20,8 +20,8 @@ beforeEach(() => {
   pushGateway = app.services.pushGateway;
 });
 
-async function runOnGateway(control) {
-  await act(async () => control());
+async function runGatewayAction(action) {
+  await act(async () => action());
   await advanceTime(100);
 }
 
@@ -50,7 +50,7 @@ it('unregisters when the session ends', async () => {
 it('returns to Sign in when the session is revoked', async () => {
   await renderApp(app);
   app.api.state.token = null;
-  await runOnGateway(() => pushGateway.emitSignal('sessionRevoked'));
+  await runGatewayAction(() => pushGateway.emitSignal('sessionRevoked'));
   expect(screen.getByRole('heading', { name: 'Sign in' })).toBeOnTheScreen();
 });
 
@@ -62,13 +62,13 @@ it.each([
 ])('on %s repeats %s', async (signal, route) => {
   await renderApp(app);
   const requestCount = app.api.getRequests(route).length;
-  await runOnGateway(() => pushGateway.emitSignal(signal));
+  await runGatewayAction(() => pushGateway.emitSignal(signal));
   expect(app.api.getRequests(route).length).toBeGreaterThan(requestCount);
 });
 
 it('opens a tapped alarm and marks it read', async () => {
   await renderApp(app);
-  await runOnGateway(() => pushGateway.tapNotification(buildAlarmPayload()));
+  await runGatewayAction(() => pushGateway.tapNotification(buildAlarmPayload()));
   expect(screen.getByRole('heading', { name: 'Wire cut' })).toBeOnTheScreen();
   expect(app.api.state.alarms).toMatchObject([{ read: true }]);
 });
@@ -84,9 +84,9 @@ it('opens Home on the device of a tapped expiry reminder', async () => {
   const { imei } = app.addDevice({ imei: '990000000001026', nickname: 'Vespa' });
   await renderApp(app);
   await openTab('Profile');
-  await runOnGateway(() => pushGateway.tapNotification(buildAlarmPayload()));
+  await runGatewayAction(() => pushGateway.tapNotification(buildAlarmPayload()));
 
-  await runOnGateway(() => pushGateway.tapNotification(buildExpiryPayload({ imei })));
+  await runGatewayAction(() => pushGateway.tapNotification(buildExpiryPayload({ imei })));
 
   expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
   expect(screen.getByText('Vespa')).toBeOnTheScreen();

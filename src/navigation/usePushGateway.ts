@@ -4,9 +4,7 @@ import { useStore } from 'react-redux';
 
 import { api } from '@/api/api';
 import { useServices } from '@/services/ServicesContext';
-import { readAlertStatus } from '@/store/alertSetupThunks';
 import { deviceSelected } from '@/store/devicesSlice';
-import { selectIsInForeground } from '@/store/environment';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/rootReducer';
 
@@ -77,20 +75,9 @@ function useLiveUpdates(): void {
   );
 }
 
-/** The rider changes these settings outside the app, so they are read on each return to it. */
-function useAlertStatusRefresh(): void {
-  const dispatch = useAppDispatch();
-  const isInForeground = useAppSelector(selectIsInForeground);
-
-  useEffect(() => {
-    if (isInForeground) void dispatch(readAlertStatus());
-  }, [dispatch, isInForeground]);
-}
-
 /** Connects the signed-in session to the push gateway. Mount it once, inside the navigator. */
 export function usePushGateway(): void {
   usePushRegistration();
   useNotificationTaps();
   useLiveUpdates();
-  useAlertStatusRefresh();
 }

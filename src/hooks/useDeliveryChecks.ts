@@ -1,25 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/constants/theme';
-import type { AlertDelivery } from '@/hooks/useAlertDelivery';
+import type { CheckState, DeliveryCheck } from '@/components/DeliveryCheckRow';
 import { useServices } from '@/services/ServicesContext';
 import { requestNotificationPermission } from '@/store/alertSetupThunks';
 import { useAppDispatch } from '@/store/hooks';
-import { showErrorToast } from '@/utils/feedback';
+import { reportSettingsError } from '@/utils/feedback';
 
-interface CheckState {
-  icon: IconName;
-  tone: Tone;
-  subtitle: string;
-  /** The label of the button that fixes this state. Absent when there is nothing to fix. */
-  fixLabel?: string;
-}
-
-export interface DeliveryCheck extends CheckState {
-  title: string;
-  onPress?: () => void;
-}
+import type { AlertDelivery } from './useAlertDelivery';
 
 const NOTIFICATION_STATES: Record<AlertDelivery['permission'], CheckState> = {
   granted: { icon: 'bell-check', tone: 'success', subtitle: 'Allowed on this phone' },
@@ -77,10 +64,6 @@ const EMAIL_STATES: Record<AlertDelivery['emailBackup'], CheckState> = {
     subtitle: 'Not available on this service',
   },
 };
-
-function reportSettingsError(request: Promise<void>): void {
-  request.catch(() => showErrorToast('Couldn’t open Settings.'));
-}
 
 /** The conditions for an alert to arrive, most important first, each with its action. */
 export function useDeliveryChecks(delivery: AlertDelivery): DeliveryCheck[] {
