@@ -146,7 +146,7 @@ def other_rider(client):
 @pytest.fixture
 def owner(rider, platform):
     """`rider`, with the tracker IMEI bound and a phone registered for push."""
-    platform.provision(IMEI)
-    rider.bind(IMEI).raise_for_status()
+    platform.provision_tracker(IMEI)
+    rider.bind_device(IMEI).raise_for_status()
     rider.register_push()
     return rider

@@ -1,5 +1,10 @@
-from fastapi import APIRouter, status
+from datetime import datetime
 
+from fastapi import APIRouter, status
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sidestand.config import Settings
+from sidestand.models.user import User as UserRow
 from sidestand.routes.dependencies import (
     ClientIp,
     CurrentCaller,
@@ -13,6 +18,14 @@ from sidestand.services import accounts, sessions
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
+async def commit_new_session(
+    session: AsyncSession, user: UserRow, settings: Settings, now: datetime
+) -> AuthResponse:
+    token = sessions.create_session(session, user.id, settings.jwt_secret, now)
+    await session.commit()
+    return AuthResponse(token=token, user=User.from_row(user))
+
+
 @router.post("/signup", status_code=status.HTTP_201_CREATED)
 async def sign_up(
     body: SignUpRequest,
@@ -22,9 +35,7 @@ async def sign_up(
     now: CurrentTime,
 ) -> AuthResponse:
     user = await accounts.create_user(session, body, client_ip, now)
-    token = sessions.create_session(session, user.id, settings.jwt_secret, now)
-    await session.commit()
-    return AuthResponse(token=token, user=User.from_row(user))
+    return await commit_new_session(session, user, settings, now)
 
 
 @router.post("/signin")
@@ -36,9 +47,7 @@ async def sign_in(
     now: CurrentTime,
 ) -> AuthResponse:
     user = await accounts.verify_credentials(session, body, client_ip, now)
-    token = sessions.create_session(session, user.id, settings.jwt_secret, now)
-    await session.commit()
-    return AuthResponse(token=token, user=User.from_row(user))
+    return await commit_new_session(session, user, settings, now)
 
 
 @router.post("/signout", status_code=status.HTTP_204_NO_CONTENT)

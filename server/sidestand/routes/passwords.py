@@ -3,6 +3,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sidestand import jobs
 from sidestand.context import ServerContext
+from sidestand.routes.auth import commit_new_session
 from sidestand.routes.dependencies import (
     ClientIp,
     Context,
@@ -11,13 +12,13 @@ from sidestand.routes.dependencies import (
     DatabaseSession,
     ServerSettings,
 )
-from sidestand.schemas.account import AuthResponse, User
+from sidestand.schemas.account import AuthResponse
 from sidestand.schemas.password import (
     ChangePasswordRequest,
     PasswordResetRequest,
     ResetPasswordRequest,
 )
-from sidestand.services import password_reset, passwords, sessions
+from sidestand.services import password_reset, passwords
 from sidestand.services.email_codes import check_mail_enabled
 from sidestand.services.identifiers import normalize_identifier
 
@@ -44,7 +45,7 @@ async def request_password_reset(
     """Mails a 6-digit code to the account's confirmed address. Succeeds without one too."""
     check_mail_enabled(context.settings)
     identifier = normalize_identifier(body.identifier, body.phone_region)
-    await password_reset.count_code_request(session, identifier, client_ip, context.clock())
+    await password_reset.consume_reset_attempt(session, identifier, client_ip, context.clock())
 
     async def send_reset_code(session: AsyncSession, context: ServerContext) -> None:
         await password_reset.send_reset_code(session, context.settings, identifier, context.clock())
@@ -63,6 +64,4 @@ async def reset_password(
 ) -> AuthResponse:
     """Sets the password, revokes all of the account's sessions and starts a new one."""
     user = await password_reset.reset_password(session, settings, body, client_ip, now)
-    token = sessions.create_session(session, user.id, settings.jwt_secret, now)
-    await session.commit()
-    return AuthResponse(token=token, user=User.from_row(user))
+    return await commit_new_session(session, user, settings, now)

@@ -1,8 +1,14 @@
 from fastapi import APIRouter, status
 
-from sidestand.routes.dependencies import CurrentCaller, CurrentTime, DatabaseSession, IdPath
+from sidestand.routes.dependencies import (
+    CurrentCaller,
+    CurrentTime,
+    DatabaseSession,
+    IdPath,
+    ServiceDate,
+)
 from sidestand.schemas.push import PushMessage, RegisterPushRequest
-from sidestand.services import push
+from sidestand.services import push, push_registrations
 
 router = APIRouter(prefix="/push", tags=["push"])
 
@@ -12,14 +18,16 @@ async def register_push(
     body: RegisterPushRequest, caller: CurrentCaller, session: DatabaseSession, now: CurrentTime
 ) -> None:
     """The registration belongs to the calling session. Repeating it keeps the queue."""
-    await push.register_phone(session, caller, body, now)
+    await push_registrations.register_push(session, caller, body, now)
     await session.commit()
 
 
 @router.get("/messages")
-async def list_push_messages(caller: CurrentCaller, session: DatabaseSession) -> list[PushMessage]:
+async def list_push_messages(
+    caller: CurrentCaller, session: DatabaseSession, today: ServiceDate
+) -> list[PushMessage]:
     """Up to 100 unacknowledged messages, oldest first."""
-    messages = await push.list_messages(session, caller)
+    messages = await push.list_messages(session, caller, today)
     return [PushMessage.model_validate(message, from_attributes=True) for message in messages]
 
 

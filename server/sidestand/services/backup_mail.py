@@ -31,7 +31,7 @@ RETRY_DELAY = timedelta(seconds=30)
 # Longer than a send can take. The groups of a worker that stopped are taken over after it.
 LEASE_DURATION = timedelta(seconds=60)
 # An alarm that could not be mailed for this long is given up.
-MAX_ALARM_AGE = timedelta(days=2)
+MAIL_RETRY_TIMEOUT = timedelta(days=2)
 MAX_CONCURRENT_MAILS = 5
 
 # Offline alarms come last: a network outage raises thousands, and a theft must not wait for them.
@@ -95,7 +95,7 @@ async def send_backup_mails(session: AsyncSession, settings: Settings, clock: Cl
 async def list_due_groups(session: AsyncSession, now: datetime) -> list[tuple[int, AlarmType]]:
     parameters = {
         "now": now,
-        "oldest": now - MAX_ALARM_AGE,
+        "oldest": now - MAIL_RETRY_TIMEOUT,
         "newest": now - UNREAD_DELAY,
         "limit": MAX_CONCURRENT_MAILS,
     }
@@ -110,7 +110,7 @@ async def lease_group(
         "device_id": device_id,
         "type": alarm_type.value,
         "now": now,
-        "oldest": now - MAX_ALARM_AGE,
+        "oldest": now - MAIL_RETRY_TIMEOUT,
         "lease_end": now + LEASE_DURATION,
     }
     handled_until = (await execute_sql(session, LEASE_GROUP, parameters)).scalar()

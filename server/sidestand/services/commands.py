@@ -1,4 +1,4 @@
-"""The life of a command: sent, then acknowledged or failed. See also `command_delivery`."""
+"""Command state transitions: sent, then acknowledged or failed. See also `command_delivery`."""
 
 from collections.abc import Sequence
 from datetime import datetime, timedelta

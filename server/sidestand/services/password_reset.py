@@ -23,11 +23,15 @@ RESET_CODES_PER_IP = RateLimit("reset_codes_per_ip", 30, timedelta(hours=1))
 RESET_CODES_PER_ACCOUNT_AND_IP = RateLimit("reset_codes_per_account_and_ip", 5, timedelta(hours=6))
 RESET_CODES_PER_ACCOUNT = RateLimit("reset_codes_per_account", 12, timedelta(hours=6))
 FAILED_RESETS_PER_IP = RateLimit("failed_resets_per_ip", 30, timedelta(minutes=15))
+# Below the attempts that a code allows, so that one IP address cannot void the owner's code.
+FAILED_RESETS_PER_ACCOUNT_AND_IP = RateLimit(
+    "failed_resets_per_account_and_ip", email_codes.MAX_CODE_ATTEMPTS - 1, timedelta(minutes=15)
+)
 
 NONEXISTENT_USER_ID = UUID(int=0)
 
 
-async def count_code_request(
+async def consume_reset_attempt(
     session: AsyncSession, identifier: str, client_ip: str, now: datetime
 ) -> None:
     """Apply the rate limits, which are the same whether or not `identifier` has an account."""
@@ -66,14 +70,18 @@ async def reset_password(
     now: datetime,
 ) -> User:
     """Set the password and end every session. The attempt's count is committed first."""
-    user = await find_user(session, normalize_identifier(request.identifier, request.phone_region))
+    identifier = normalize_identifier(request.identifier, request.phone_region)
+    user = await find_user(session, identifier)
     # An unknown account runs the same statements and the same commit as a wrong code.
     user_id = user.id if user else NONEXISTENT_USER_ID
     code_hash = email_codes.hash_code(request.code, settings)
     is_valid = await email_codes.attempt_code(
         session, user_id, CodePurpose.RESET_PASSWORD, code_hash, now
     )
-    subjects = {FAILED_RESETS_PER_IP: client_ip}
+    subjects = {
+        FAILED_RESETS_PER_IP: client_ip,
+        FAILED_RESETS_PER_ACCOUNT_AND_IP: f"{identifier} {client_ip}",
+    }
     await consume_attempt(session, subjects, now)
     if not is_valid:
         raise email_codes.build_invalid_code_error()

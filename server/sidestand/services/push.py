@@ -2,23 +2,19 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from datetime import datetime, timedelta
-from functools import cache
+from datetime import date, datetime, timedelta
 from uuid import UUID
-from zoneinfo import available_timezones
 
 from sqlalchemy import Uuid
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sidestand.errors import ApiError, ErrorCode
 from sidestand.models.alarm import Alarm
-from sidestand.models.device import Device
+from sidestand.models.device import Device, Tracker
 from sidestand.models.push import PushMessage, PushRegistration
-from sidestand.models.user import UserSession
-from sidestand.schemas.push import PushPayload, RegisterPushRequest, TestPayload
-from sidestand.services.sessions import Caller, build_session_ended_error
+from sidestand.schemas.push import PushPayload, TestPayload
+from sidestand.services.sessions import Caller
 from sidestand.services.signals import Signal, send_signal
 
 MAX_LISTED_MESSAGES = 100
@@ -26,34 +22,6 @@ MESSAGE_RETENTION = timedelta(days=30)
 
 # FOR KEY SHARE: a concurrent sign-out waits, instead of failing the insert that follows.
 KEY_SHARE_LOCK = {"read": True, "key_share": True}
-
-get_time_zone_names = cache(available_timezones)
-
-
-async def register_phone(
-    session: AsyncSession, caller: Caller, request: RegisterPushRequest, now: datetime
-) -> None:
-    """Register the caller's session, and drop the phone's registrations under other sessions."""
-    if await session.get(UserSession, caller.session_id, with_for_update=KEY_SHARE_LOCK) is None:
-        raise build_session_ended_error()
-    await session.exec(
-        delete(PushRegistration).where(
-            col(PushRegistration.device_token) == request.device_token,
-            col(PushRegistration.session_id) != caller.session_id,
-        )
-    )
-    values = {
-        "device_token": request.device_token,
-        "platform": request.platform,
-        # The zone only formats mail. An unknown one must not cost the phone its alarms.
-        "time_zone": request.time_zone if request.time_zone in get_time_zone_names() else "UTC",
-        "updated_at": now,
-    }
-    await session.exec(
-        insert(PushRegistration)
-        .values(session_id=caller.session_id, user_id=caller.user_id, **values)
-        .on_conflict_do_update(index_elements=["session_id"], set_=values)
-    )
 
 
 async def queue_messages(
@@ -85,10 +53,18 @@ async def queue_test_message(session: AsyncSession, caller: Caller, now: datetim
     await send_signal(session, Signal.PUSH_AVAILABLE, [caller.user_id])
 
 
-async def list_messages(session: AsyncSession, caller: Caller) -> Sequence[PushMessage]:
+async def list_messages(
+    session: AsyncSession, caller: Caller, today: date
+) -> Sequence[PushMessage]:
+    is_expired = (
+        select(Device)
+        .join(Tracker)
+        .where(Device.id == PushMessage.device_id, Tracker.expires_at < today)
+        .exists()
+    )
     statement = (
         select(PushMessage)
-        .where(PushMessage.session_id == caller.session_id)
+        .where(PushMessage.session_id == caller.session_id, ~is_expired)
         .order_by(col(PushMessage.sequence_number))
         .limit(MAX_LISTED_MESSAGES)
     )

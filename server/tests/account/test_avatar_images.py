@@ -11,13 +11,13 @@ from tests.account.calls import encode_image
 RED, BLUE, WHITE = (255, 0, 0), (0, 0, 255), (255, 255, 255)
 
 
-def convert(content):
+def convert_image(content):
     return Image.open(BytesIO(encode_avatar(BytesIO(content))))
 
 
 def get_error_code(content):
     with pytest.raises(ApiError) as raised:
-        convert(content)
+        convert_image(content)
     return raised.value.code
 
 
@@ -32,7 +32,7 @@ def get_error_code(content):
     ],
 )
 def test_result_is_a_512_px_square_jpeg(image_format, mode, size):
-    avatar = convert(encode_image(Image.new(mode, size), image_format))
+    avatar = convert_image(encode_image(Image.new(mode, size), image_format))
 
     assert (avatar.format, avatar.mode, avatar.size) == ("JPEG", "RGB", (512, 512))
 
@@ -41,7 +41,7 @@ def test_wide_image_is_cropped_to_its_centre():
     image = Image.new("RGB", (1800, 600), BLUE)
     image.paste(RED, (580, 0, 1220, 600))
 
-    assert convert(encode_image(image)).getpixel((5, 256)) == pytest.approx(RED, abs=5)
+    assert convert_image(encode_image(image)).getpixel((5, 256)) == pytest.approx(RED, abs=5)
 
 
 @pytest.mark.parametrize("orientation", range(1, 9))
@@ -53,7 +53,7 @@ def test_orientation_is_applied(orientation):
     content = encode_image(image, exif=exif)
     expected = ImageOps.exif_transpose(Image.open(BytesIO(content)))
 
-    difference = ImageChops.difference(convert(content), expected)
+    difference = ImageChops.difference(convert_image(content), expected)
 
     assert max(ImageStat.Stat(difference).mean) < 2
 
@@ -71,7 +71,7 @@ def test_photo_with_a_malformed_exif_entry_is_accepted(entry):
     orientation = struct.pack(">HHIH2x", ExifTags.Base.Orientation, 3, 1, 6)
     exif = b"Exif\0\0MM\0*" + struct.pack(">IH", 8, 2) + orientation + entry + bytes(4)
 
-    assert convert(encode_image(exif=exif)).getpixel((256, 256)) == pytest.approx(RED, abs=5)
+    assert convert_image(encode_image(exif=exif)).getpixel((256, 256)) == pytest.approx(RED, abs=5)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
@@ -92,7 +92,7 @@ def test_metadata_is_stripped(image_format):
     [("RGBA", (0, 0, 0, 0), WHITE), ("I;16", 0x8080, (128, 128, 128))],
 )
 def test_transparent_and_16_bit_pixels_keep_their_appearance(mode, color, expected_pixel):
-    avatar = convert(encode_image(Image.new(mode, (64, 64), color), "PNG"))
+    avatar = convert_image(encode_image(Image.new(mode, (64, 64), color), "PNG"))
 
     assert avatar.getpixel((256, 256)) == pytest.approx(expected_pixel, abs=2)
 

@@ -59,7 +59,7 @@ def test_dismissed_alarm_is_not_mailed(
 def test_alarm_of_an_expired_device_is_not_mailed(
     unread_alarm, platform, run_mail_job_after, smtp_server
 ):
-    platform.provision(remaining_days=-1)
+    platform.provision_tracker(remaining_days=-1)
 
     run_mail_job_after(seconds=60)
 
@@ -179,8 +179,8 @@ def test_late_report_of_an_earlier_alarm_is_mailed(
 def test_other_type_or_device_does_not_wait_ten_minutes(
     confirmed_owner, unread_alarm, platform, run_mail_job_after, smtp_server, fields
 ):
-    platform.provision(OTHER_IMEI)
-    confirmed_owner.bind(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
+    confirmed_owner.bind_device(OTHER_IMEI)
     run_mail_job_after(seconds=60)
     platform.send_alarm(**fields)
 

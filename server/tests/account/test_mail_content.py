@@ -41,7 +41,7 @@ def test_last_known_location_is_labelled(platform, receive_mail):
     assert "Last known location: " in receive_mail().get_content()
 
 
-def test_alarm_without_a_position_has_no_map_link(platform, receive_mail):
+def test_alarm_without_a_position_says_so(platform, receive_mail):
     platform.send_alarm(lat=None, lng=None)
 
     assert "Location: the tracker has not reported one\n\n" in receive_mail().get_content()

@@ -36,9 +36,9 @@ def test_refused_change_keeps_the_password(client, rider, fields, expected_error
 
 
 def test_guesses_are_limited_without_locking_out_another_session(client, rider):
-    stolen_phone = sign_in(client)
+    other_session = sign_in(client)
 
-    statuses = [change_password(stolen_phone, "guess").status_code for _ in range(11)]
+    statuses = [change_password(other_session, "guess").status_code for _ in range(11)]
 
     assert statuses == [403] * 10 + [429]
     assert change_password(rider).status_code == 204

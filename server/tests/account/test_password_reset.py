@@ -90,10 +90,31 @@ def test_wrong_code_does_the_same_work_as_an_unknown_account(client, code, smtp_
     assert record_statements(attempt) == record_statements(partial(attempt, UNKNOWN_EMAIL))
 
 
-def test_five_wrong_attempts_void_the_code(client, code, smtp_server):
-    run_concurrently(*[partial(reset_password, client, smtp_server.get_wrong_code())] * 5)
+def test_five_wrong_attempts_void_the_code(client, code, smtp_server, start_worker):
+    other_client = start_worker(client_ip="192.0.2.99")
+    wrong_code = smtp_server.get_wrong_code()
+
+    run_concurrently(
+        *(partial(reset_password, sender, wrong_code) for sender in [other_client] * 4 + [client])
+    )
 
     assert get_error(reset_password(client, code)) == (400, "invalid_code")
+
+
+def test_failures_from_one_other_address_leave_the_code_valid(
+    client, code, smtp_server, start_worker
+):
+    other_client = start_worker(client_ip="192.0.2.99")
+
+    run_concurrently(*[partial(reset_password, other_client, smtp_server.get_wrong_code())] * 8)
+
+    assert reset_password(client, code).status_code == 200
+
+
+def test_failed_resets_are_limited_to_30_per_ip(client):
+    responses = [reset_password(client, "000000", f"{index}@example.com") for index in range(31)]
+
+    assert [response.status_code for response in responses] == [400] * 30 + [429]
 
 
 def test_code_works_for_one_of_two_concurrent_resets(client, code):
@@ -123,9 +144,9 @@ def test_new_address_voids_a_code_sent_to_the_old_one(client, confirmed_owner, c
 def test_rate_limit_of_one_ip_address_spares_another(
     client, confirmed_owner, start_worker, identifier
 ):
-    stranger = start_worker(client_ip="192.0.2.99")
+    other_client = start_worker(client_ip="192.0.2.99")
 
-    statuses = [request_reset(stranger, identifier).status_code for _ in range(15)]
+    statuses = [request_reset(other_client, identifier).status_code for _ in range(15)]
 
     assert statuses == [204] * 5 + [429] * 10
     assert request_reset(client, identifier).status_code == 204

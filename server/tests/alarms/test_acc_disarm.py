@@ -9,7 +9,7 @@ RAISED = build_ingest_result(accepted=1)
 
 @pytest.fixture
 def disarmed_owner(owner, platform):
-    platform.acknowledge(owner.send_command("setAccDisarm", "true").json()["id"])
+    platform.acknowledge_command(owner.send_command("setAccDisarm", "true").json()["id"])
     return owner
 
 

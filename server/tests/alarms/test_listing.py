@@ -9,8 +9,8 @@ from tests.support.clock import get_time_ago
 @pytest.fixture
 def alarms(owner, platform):
     """Four alarms of two devices, newest first. The middle two have the same time."""
-    platform.provision(OTHER_IMEI)
-    owner.bind(OTHER_IMEI, "Vespa")
+    platform.provision_tracker(OTHER_IMEI)
+    owner.bind_device(OTHER_IMEI, "Vespa")
     platform.post_alarms(
         [
             platform.build_alarm(imei=imei, type=alarm_type, ts=get_time_ago(minutes=age))

@@ -23,7 +23,7 @@ def test_low_reading_raises_an_alarm_at_its_fix(owner, platform):
 
 @pytest.mark.parametrize(("nominal_voltage", "voltage"), [(12, 11.5), (12, None), (6, 6.3)])
 def test_ordinary_reading_raises_none(owner, platform, nominal_voltage, voltage):
-    platform.provision(IMEI, nominalVoltage=nominal_voltage)
+    platform.provision_tracker(IMEI, nominalVoltage=nominal_voltage)
 
     platform.send_position(voltage=voltage)
 

@@ -146,10 +146,10 @@ def test_silence_counts_only_from_the_renewal_of_an_expired_device(
     owner, platform, run_for_minutes, renewed_minutes, expected_count
 ):
     platform.send_position(ts=get_time_ago(days=3))
-    platform.provision(IMEI, remaining_days=-1)
+    platform.provision_tracker(IMEI, remaining_days=-1)
     run_for_minutes(1)
 
-    platform.provision(IMEI, remaining_days=365)
+    platform.provision_tracker(IMEI, remaining_days=365)
     run_for_minutes(renewed_minutes)
 
     assert len(owner.list_alarms()) == expected_count
@@ -157,8 +157,8 @@ def test_silence_counts_only_from_the_renewal_of_an_expired_device(
 
 def test_one_run_covers_more_devices_than_a_batch(owner, platform, run_job, monkeypatch):
     monkeypatch.setattr(offline, "OFFLINE_BATCH_SIZE", 1)
-    platform.provision(OTHER_IMEI)
-    owner.bind(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
+    owner.bind_device(OTHER_IMEI)
     platform.send_position(ts=get_time_ago(minutes=11))
     platform.send_position(ts=get_time_ago(minutes=11), imei=OTHER_IMEI)
 
@@ -185,3 +185,25 @@ def test_two_late_reports_of_one_past_outage_raise_one_alarm(owner, platform):
     platform.send_alarm(type="offline", ts="2027-01-10T11:05:00Z")
 
     assert len(owner.list_alarms()) == 1
+
+
+def test_report_after_a_fix_dated_ahead_covers_the_outage(owner, platform, run_for_minutes):
+    platform.send_position(ts="2027-01-10T12:06:00Z")
+    platform.send_alarm(type="offline")
+
+    run_for_minutes(13)
+
+    assert len(owner.list_alarms()) == 1
+
+
+@pytest.mark.parametrize(("gap_seconds", "expected_count"), [(60, 1), (61, 0)])
+def test_gap_of_over_a_minute_between_runs_is_downtime(
+    owner, platform, clock, run_for_minutes, gap_seconds, expected_count
+):
+    platform.send_position(ts=get_time_ago(minutes=10))
+    run_for_minutes(0)
+    clock.advance(seconds=gap_seconds)
+
+    run_for_minutes(0)
+
+    assert len(owner.list_alarms()) == expected_count

@@ -19,7 +19,7 @@ def fail_sign_ins(client, attempt_count):
 
 
 def fail_binds(rider, attempt_count):
-    return [rider.bind(f"{index:015d}").status_code for index in range(attempt_count)]
+    return [rider.bind_device(f"{index:015d}").status_code for index in range(attempt_count)]
 
 
 def test_eleventh_failed_sign_in_is_refused(client, rider):

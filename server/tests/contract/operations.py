@@ -48,9 +48,9 @@ def create_account(server):
     email = f"rider{serial_number}@example.com"
     imei, unbound_imei = (f"{prefix}{serial_number:012d}" for prefix in (991, 992))
     rider, platform = sign_up(server.client, email), server.platform
-    platform.provision(imei)
-    platform.provision(unbound_imei)
-    rider.bind(imei).raise_for_status()
+    platform.provision_tracker(imei)
+    platform.provision_tracker(unbound_imei)
+    rider.bind_device(imei).raise_for_status()
     rider.register_push()
     platform.send_position(imei=imei)
     platform.send_alarm(imei=imei)

@@ -69,7 +69,7 @@ def test_track_at_an_end_of_the_calendar_is_empty(shared_account, instant):
     ("expires_at", "is_expired"), [("0001-01-01", True), ("9999-12-31", False)]
 )
 def test_expiry_at_an_end_of_the_calendar_is_listed(account, expires_at, is_expired):
-    account.platform.provision(account.imei, expiresAt=expires_at)
+    account.platform.provision_tracker(account.imei, expiresAt=expires_at)
 
     device = account.rider.get_device(account.imei)
 

@@ -22,7 +22,7 @@ FILE_PART_HEADER = (
     b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="photo.jpg"\r\n\r\n'
 )
 
-for_each_body_limit = pytest.mark.parametrize(
+parametrize_body_limit = pytest.mark.parametrize(
     ("path", "content_type", "limit_bytes"),
     [
         ("/auth/signin", JSON_TYPE, 64 * KIB),
@@ -54,7 +54,7 @@ def receive_close_frame(socket):
     return raised.value.rcvd
 
 
-@for_each_body_limit
+@parametrize_body_limit
 def test_declared_oversized_body_is_refused_before_it_is_sent(
     server, shared_account, path, content_type, limit_bytes
 ):
@@ -63,7 +63,7 @@ def test_declared_oversized_body_is_refused_before_it_is_sent(
     assert post_unfinished_body(server, shared_account, path, headers) == build_refusal(limit_bytes)
 
 
-@for_each_body_limit
+@parametrize_body_limit
 def test_chunked_body_is_refused_as_soon_as_it_passes_the_limit(
     server, shared_account, path, content_type, limit_bytes
 ):

@@ -30,7 +30,7 @@ def test_command_carries_the_configured_token(owner, command_receiver, expected_
 
 
 def test_acknowledgement_may_arrive_before_the_reply(owner, platform, command_receiver):
-    command_receiver.before_reply = lambda command: platform.acknowledge(command["id"])
+    command_receiver.before_reply = lambda command: platform.acknowledge_command(command["id"])
 
     owner.send_command()
 

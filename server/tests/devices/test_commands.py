@@ -52,23 +52,23 @@ def test_command_is_pending_and_leaves_the_setting_unchanged(owner):
 def test_acknowledgement_applies_the_setting(owner, platform, kind, value, field, expected):
     command = owner.send_command(kind, value).json()
 
-    assert platform.acknowledge(command["id"]).status_code == 204
+    assert platform.acknowledge_command(command["id"]).status_code == 204
 
     device = owner.get_device()
     assert (device["settingsSync"], device[field]) == ("synced", expected)
 
 
 def test_repeated_acknowledgement_does_not_undo_a_newer_command(owner, platform, command):
-    platform.acknowledge(command["id"])
-    platform.acknowledge(owner.send_command(value="sensitive").json()["id"])
+    platform.acknowledge_command(command["id"])
+    platform.acknowledge_command(owner.send_command(value="sensitive").json()["id"])
 
-    assert platform.acknowledge(command["id"]).status_code == 204
+    assert platform.acknowledge_command(command["id"]).status_code == 204
 
     assert get_sync_state(owner) == ("synced", "sensitive")
 
 
 def test_unknown_command_cannot_be_acknowledged(platform):
-    assert get_error(platform.acknowledge(uuid4())) == (404, "command_not_found")
+    assert get_error(platform.acknowledge_command(uuid4())) == (404, "command_not_found")
 
 
 @pytest.mark.parametrize(
@@ -86,7 +86,7 @@ def test_only_one_command_of_a_kind_is_pending(owner):
 
 
 def test_latest_commands_has_the_newest_of_each_kind(owner, platform, command):
-    platform.acknowledge(command["id"])
+    platform.acknowledge_command(command["id"])
     newest = [owner.send_command("setAccDisarm", "true"), owner.send_command(value="sensitive")]
 
     assert owner.get_device()["latestCommands"] == [response.json() for response in newest]
@@ -102,7 +102,7 @@ def test_command_fails_at_60_seconds(owner, command, clock, run_job, elapsed_sec
 
 
 def test_late_acknowledgement_leaves_the_command_failed(owner, platform, failed_command):
-    assert platform.acknowledge(failed_command["id"]).status_code == 204
+    assert platform.acknowledge_command(failed_command["id"]).status_code == 204
 
     assert get_sync_state(owner) == ("failed", "medium")
 
@@ -110,14 +110,14 @@ def test_late_acknowledgement_leaves_the_command_failed(owner, platform, failed_
 def test_deadline_holds_even_before_the_job_has_run(owner, platform, command, clock, run_job):
     clock.advance(seconds=60)
 
-    platform.acknowledge(command["id"])
+    platform.acknowledge_command(command["id"])
     run_job(jobs.fail_timed_out_commands)
 
     assert get_sync_state(owner) == ("failed", "medium")
 
 
 def test_new_command_clears_the_failure(owner, platform, failed_command):
-    platform.acknowledge(owner.send_command().json()["id"])
+    platform.acknowledge_command(owner.send_command().json()["id"])
 
     assert get_sync_state(owner) == ("synced", "dull")
 
@@ -140,7 +140,7 @@ def test_restore_command_is_invisible_to_the_app(
 ):
     run_job(jobs.deliver_commands)
 
-    assert platform.acknowledge(command_receiver.commands[-1]["id"]).status_code == 204
+    assert platform.acknowledge_command(command_receiver.commands[-1]["id"]).status_code == 204
 
     assert owner.get_device()["latestCommands"] == [failed_command | {"state": "failed"}]
 

@@ -14,7 +14,7 @@ def expired_alarm(owner, platform):
     platform.send_position()
     platform.send_alarm()
     [alarm] = owner.list_alarms()
-    platform.provision(IMEI, remaining_days=-1)
+    platform.provision_tracker(IMEI, remaining_days=-1)
     return alarm
 
 
@@ -32,7 +32,7 @@ def list_reminded_days(rider):
     ],
 )
 def test_service_runs_through_its_last_day(owner, platform, clock, utc_time, expected):
-    platform.provision(IMEI, remaining_days=0)
+    platform.provision_tracker(IMEI, remaining_days=0)
     clock.now = datetime(2027, 1, *utc_time, tzinfo=UTC)
 
     device = owner.get_device()
@@ -62,8 +62,8 @@ def test_expired_device_is_listed_without_its_position(owner, expired_alarm):
 
 
 def test_alarm_list_leaves_out_only_the_expired_device(owner, platform, expired_alarm):
-    platform.provision(OTHER_IMEI)
-    owner.bind(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
+    owner.bind_device(OTHER_IMEI)
     platform.send_alarm(imei=OTHER_IMEI)
 
     page = owner.get_json("/alarms")
@@ -82,14 +82,14 @@ def test_nothing_is_stored_after_expiry(platform, expired_alarm, clock):
 def test_renewal_brings_stored_history_back_unread(owner, platform, expired_alarm):
     owner.post("/alarms/read-all")
 
-    platform.provision(IMEI, remaining_days=365)
+    platform.provision_tracker(IMEI, remaining_days=365)
 
     assert owner.list_alarms() == [expired_alarm]
     assert owner.get_position()["lat"] == 48.1
 
 
 def test_reminder_names_the_device_and_the_date(owner, platform, run_job):
-    platform.provision(IMEI, remaining_days=30)
+    platform.provision_tracker(IMEI, remaining_days=30)
 
     run_job(jobs.send_expiry_reminders)
 
@@ -105,7 +105,7 @@ def test_reminder_names_the_device_and_the_date(owner, platform, run_job):
 
 
 def test_daily_runs_remind_at_30_7_and_1_days(owner, platform, clock, run_job):
-    platform.provision(IMEI, remaining_days=32)
+    platform.provision_tracker(IMEI, remaining_days=32)
 
     for _ in range(35):
         run_job(jobs.send_expiry_reminders)
@@ -118,7 +118,7 @@ def test_daily_runs_remind_at_30_7_and_1_days(owner, platform, clock, run_job):
 def test_after_downtime_only_the_most_urgent_reminder_is_sent(
     owner, platform, run_job, remaining_days, expected
 ):
-    platform.provision(IMEI, remaining_days=remaining_days)
+    platform.provision_tracker(IMEI, remaining_days=remaining_days)
 
     run_job(jobs.send_expiry_reminders)
 
@@ -129,18 +129,18 @@ def test_after_downtime_only_the_most_urgent_reminder_is_sent(
 def test_only_a_new_date_rearms_the_reminders(
     owner, platform, run_job, new_remaining_days, expected
 ):
-    platform.provision(IMEI, remaining_days=1)
+    platform.provision_tracker(IMEI, remaining_days=1)
     run_job(jobs.send_expiry_reminders)
 
-    platform.provision(IMEI, remaining_days=new_remaining_days)
+    platform.provision_tracker(IMEI, remaining_days=new_remaining_days)
     run_job(jobs.send_expiry_reminders)
 
     assert list_reminded_days(owner) == expected
 
 
 def test_reminder_waits_for_a_registered_phone(rider, platform, run_job):
-    platform.provision(IMEI, remaining_days=5)
-    rider.bind(IMEI)
+    platform.provision_tracker(IMEI, remaining_days=5)
+    rider.bind_device(IMEI)
     run_job(jobs.send_expiry_reminders)
 
     rider.register_push()
@@ -150,7 +150,7 @@ def test_reminder_waits_for_a_registered_phone(rider, platform, run_job):
 
 
 def test_two_workers_send_one_reminder(owner, platform, client, start_worker, run_job):
-    platform.provision(IMEI, remaining_days=7)
+    platform.provision_tracker(IMEI, remaining_days=7)
     workers = [client, start_worker()]
 
     run_concurrently(*(partial(run_job, jobs.send_expiry_reminders, item) for item in workers))

@@ -33,8 +33,8 @@ def first_owner(owner, platform):
     """An owner with a ride, an alarm, a queued push message and changed settings."""
     platform.post_positions(build_ride(platform, 20))
     platform.send_alarm()
-    platform.acknowledge(owner.send_command("setSensitivity", "dull").json()["id"])
-    platform.acknowledge(owner.send_command("setAccDisarm", "true").json()["id"])
+    platform.acknowledge_command(owner.send_command("setSensitivity", "dull").json()["id"])
+    platform.acknowledge_command(owner.send_command("setAccDisarm", "true").json()["id"])
     owner.patch(f"/devices/{IMEI}", json={"alertPrefs": {"offline": False}})
     return owner
 
@@ -43,7 +43,7 @@ def first_owner(owner, platform):
 def second_owner(first_owner, other_rider, clock):
     first_owner.delete(f"/devices/{IMEI}")
     clock.advance(hours=1)
-    other_rider.bind(IMEI).raise_for_status()
+    other_rider.bind_device(IMEI).raise_for_status()
     other_rider.register_push()
     return other_rider
 
@@ -55,8 +55,8 @@ def test_unbinding_deletes_all_rows_of_the_device(first_owner, database):
 
 
 def test_unbinding_keeps_the_rows_of_other_devices(first_owner, platform, database):
-    platform.provision(OTHER_IMEI)
-    first_owner.bind(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
+    first_owner.bind_device(OTHER_IMEI)
     platform.send_position(imei=OTHER_IMEI)
     platform.send_alarm(imei=OTHER_IMEI)
 
@@ -108,7 +108,7 @@ def test_binding_again_repeats_the_defaults(owner, command_receiver, clock, run_
     run_job(jobs.fail_timed_out_commands)
     command_receiver.commands.clear()
 
-    owner.bind()
+    owner.bind_device()
     run_job(jobs.deliver_commands)
 
     expected = [("setAccDisarm", "false"), ("setSensitivity", "medium")]
@@ -131,11 +131,11 @@ def test_operator_releases_a_tracker(first_owner, other_rider, platform):
     assert platform.delete(f"/platform/devices/{IMEI}/binding").status_code == 204
 
     assert first_owner.get_json("/devices") == []
-    assert other_rider.bind(IMEI).status_code == 201
+    assert other_rider.bind_device(IMEI).status_code == 201
 
 
 def test_releasing_an_unbound_tracker_succeeds(platform):
-    platform.provision(IMEI)
+    platform.provision_tracker(IMEI)
 
     assert platform.delete(f"/platform/devices/{IMEI}/binding").status_code == 204
 
@@ -147,9 +147,9 @@ def test_releasing_an_unprovisioned_tracker_is_not_found(platform):
 
 
 def test_second_owner_gets_the_device_as_new_with_its_expiry_date(second_owner, platform):
-    platform.provision(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
 
-    never_bound = second_owner.bind(OTHER_IMEI).json()
+    never_bound = second_owner.bind_device(OTHER_IMEI).json()
 
     assert second_owner.get_device(IMEI) == never_bound | {"imei": IMEI}
 

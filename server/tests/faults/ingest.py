@@ -10,8 +10,8 @@ IMEIS = [f"99000000001{index:04d}" for index in range(10)]
 
 def bind_devices(rider, platform, **tracker_fields):
     for imei in IMEIS:
-        platform.provision(imei, **tracker_fields)
-        rider.bind(imei, nickname=imei).raise_for_status()
+        platform.provision_tracker(imei, **tracker_fields)
+        rider.bind_device(imei, nickname=imei).raise_for_status()
     rider.register_push()
 
 

@@ -48,8 +48,8 @@ def test_retry_in_one_batch_and_another_time_format_is_a_duplicate(owner, platfo
 
 @pytest.mark.parametrize("fields", [{"type": "vibration"}, {"imei": OTHER_IMEI}])
 def test_another_type_or_device_at_the_same_time_is_a_separate_alarm(owner, platform, fields):
-    platform.provision(OTHER_IMEI)
-    owner.bind(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
+    owner.bind_device(OTHER_IMEI)
     platform.send_alarm()
 
     assert platform.send_alarm(**fields) == build_ingest_result(accepted=1)
@@ -79,27 +79,31 @@ def test_alarm_without_any_position_is_still_pushed(owner, platform):
     )
 
 
-@pytest.mark.parametrize(
-    "ts",
-    [
-        "2035-01-10T12:00:00Z",
-        "2027-01-10T12:10:01Z",
-        "2026-01-10T12:04:59Z",
-        "2007-05-27T12:00:00Z",
-        "0001-01-01T00:00:00+23:00",
-        "2027-01-10T12:00:00",
-        "soon\x00",
-        None,
-    ],
-)
-def test_unusable_time_becomes_the_receipt_time_and_its_retry_is_a_duplicate(
-    owner, platform, clock, ts
-):
+UNUSABLE_TIMES = [
+    "2035-01-10T12:00:00Z",
+    "2027-01-10T12:10:01Z",
+    "2026-01-10T12:04:59Z",
+    "2007-05-27T12:00:00Z",
+    "0001-01-01T00:00:00+23:00",
+    "2027-01-10T12:00:00",
+    "soon\x00",
+    None,
+]
+
+
+@pytest.mark.parametrize("ts", UNUSABLE_TIMES)
+def test_unusable_time_becomes_the_receipt_time(owner, platform, ts):
+    platform.send_alarm(ts=ts)
+
+    assert [alarm["ts"] for alarm in owner.list_alarms()] == [format_time(NOW)]
+
+
+@pytest.mark.parametrize("ts", UNUSABLE_TIMES)
+def test_retry_with_an_unusable_time_is_a_duplicate(owner, platform, clock, ts):
     platform.send_alarm(ts=ts)
     clock.advance(minutes=2)
 
     assert platform.send_alarm(ts=ts) == build_ingest_result(duplicate=1)
-    assert [alarm["ts"] for alarm in owner.list_alarms()] == [format_time(NOW)]
 
 
 @pytest.mark.parametrize("ts", ["2027-01-10T12:10:00Z", "2026-01-10T12:05:00Z"])

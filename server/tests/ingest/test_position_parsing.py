@@ -71,11 +71,6 @@ def test_only_a_week_rollover_is_corrected(ts, expected):
         ({"lat": "48,1"}, "invalid_coordinates"),
         ({"imei": IMEI[:14]}, "invalid_imei"),
         ({"imei": "\x00" * 15}, "invalid_imei"),
-        ({"speedKmh": "fast"}, "invalid_speed"),
-        ({"speedKmh": float("inf")}, "invalid_speed"),
-        ({"heading": 361}, "invalid_heading"),
-        ({"accOn": "maybe"}, "invalid_acc_on"),
-        ({"voltage": 12_600}, "invalid_voltage"),
     ],
 )
 def test_reject_code_names_the_cause(fields, expected_code):
@@ -120,3 +115,17 @@ def test_any_json_value_gives_a_record_or_a_reject_code(field, value):
     records, rejections = parse_batch([RECORD | {field: value}], lambda v: parse_position(v, NOW))
 
     assert len(records) + len(rejections) == 1
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"speedKmh": ""},
+        {"speedKmh": float("inf")},
+        {"heading": 511},
+        {"accOn": "maybe"},
+        {"voltage": "N/A", "heading": True},
+    ],
+)
+def test_unusable_optional_reading_counts_as_missing(fields):
+    assert parse_value(RECORD | fields) == parse_value(RECORD)

@@ -15,8 +15,8 @@ from tests.support.databases import count_rows, drop_connections
 
 @pytest.fixture
 def writer(client, owner, platform):
-    platform.provision(OTHER_IMEI)
-    owner.bind(OTHER_IMEI).raise_for_status()
+    platform.provision_tracker(OTHER_IMEI)
+    owner.bind_device(OTHER_IMEI).raise_for_status()
     return client.app.state.context.position_writer
 
 

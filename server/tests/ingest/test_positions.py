@@ -73,7 +73,7 @@ def test_rejected_fix_does_not_block_the_next_one(owner, platform, database, fie
 
 
 def test_bad_records_do_not_fail_their_batch(owner, platform):
-    platform.provision(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
     batch = [
         platform.build_position(imei=OTHER_IMEI),
         "text",
@@ -106,13 +106,15 @@ def test_extreme_but_valid_values_are_stored(owner, platform, fields):
     assert response.json() == build_ingest_result(accepted=1)
 
 
-def test_missing_speed_reads_as_parked_and_missing_voltage_is_kept(owner, platform):
+@pytest.mark.parametrize(
+    ("field", "expected"), [("status", "parked"), ("speedKmh", None), ("voltage", 12.4)]
+)
+def test_state_after_a_fix_without_readings(owner, platform, field, expected):
     platform.send_position(ts=get_time_ago(seconds=10), voltage=12.4)
 
     platform.post_positions(platform.build_record({}))
 
-    position = owner.get_position()
-    assert (position["status"], position["speedKmh"], position["voltage"]) == ("parked", None, 12.4)
+    assert owner.get_position()[field] == expected
 
 
 def test_first_binding_accepts_past_fixes(owner, platform):
@@ -136,9 +138,9 @@ def test_unusable_body_is_refused(platform, path, body, expected):
 
 
 def test_concurrent_batches_that_share_devices_all_commit(rider, platform, database):
-    imeis = [platform.provision(f"99{index:013d}")["imei"] for index in range(10)]
+    imeis = [platform.provision_tracker(f"99{index:013d}")["imei"] for index in range(10)]
     for imei in imeis:
-        rider.bind(imei)
+        rider.bind_device(imei)
     batches = [
         [
             platform.build_position(imei=imei, ts=get_time_ago(seconds=age), voltage=11)

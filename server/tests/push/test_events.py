@@ -6,6 +6,8 @@ from sidestand.routes import events
 from tests.support.clients import IMEI, OTHER_IMEI, PLATFORM_API_KEY, Rider, sign_in
 from tests.support.databases import drop_connections
 
+DEFAULT_HEARTBEAT_INTERVAL_SECONDS = events.HEARTBEAT_INTERVAL_SECONDS
+
 
 @pytest.fixture(autouse=True)
 def shorten_heartbeat(monkeypatch):
@@ -34,16 +36,16 @@ def test_switched_off_alarm_signals_only_the_list(owner, platform):
     owner.patch(f"/devices/{IMEI}", json={"alertPrefs": {"wireCut": False}})
     with owner.open_socket() as socket:
         platform.send_alarm()
-        platform.provision(IMEI)
+        platform.provision_tracker(IMEI)
 
         assert receive_types(socket, 2) == {"alarmsChanged", "devicesChanged"}
 
 
 def test_positions_and_other_accounts_signal_nothing(owner, other_rider, platform):
-    platform.provision(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
     with owner.open_socket() as socket:
         platform.send_position()
-        other_rider.bind(OTHER_IMEI)
+        other_rider.bind_device(OTHER_IMEI)
         platform.send_alarm(imei=OTHER_IMEI)
         owner.post("/push/test")
 
@@ -60,7 +62,7 @@ def test_positions_and_other_accounts_signal_nothing(owner, other_rider, platfor
     ],
 )
 def test_change_by_the_owner_is_signalled(owner, platform, method, path, body, expected):
-    platform.provision(OTHER_IMEI)
+    platform.provision_tracker(OTHER_IMEI)
     with owner.open_socket() as socket:
         owner.request(method, path, json=body)
 
@@ -72,7 +74,7 @@ def test_command_and_its_acknowledgement_are_signalled(owner, platform):
         command = owner.send_command().json()
         assert receive_types(socket) == {"devicesChanged"}
 
-        platform.acknowledge(command["id"])
+        platform.acknowledge_command(command["id"])
         assert receive_types(socket) == {"devicesChanged"}
 
 
@@ -83,6 +85,10 @@ def test_command_timeout_is_signalled(owner, clock, run_job):
         run_job(jobs.fail_timed_out_commands)
 
         assert receive_types(socket) == {"devicesChanged"}
+
+
+def test_heartbeat_interval_is_the_30_seconds_that_the_app_expects():
+    assert DEFAULT_HEARTBEAT_INTERVAL_SECONDS == 30
 
 
 def test_idle_socket_gets_heartbeats(rider, monkeypatch):

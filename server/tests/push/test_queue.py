@@ -136,10 +136,19 @@ def test_reading_an_alarm_leaves_its_message_for_another_phone(owner, second_pho
 
 
 def test_renewal_withdraws_a_queued_reminder(owner, platform, run_job):
-    platform.provision(remaining_days=1)
+    platform.provision_tracker(remaining_days=1)
     run_job(jobs.send_expiry_reminders)
     assert len(owner.list_push_payloads()) == 1
 
-    platform.provision(remaining_days=365)
+    platform.provision_tracker(remaining_days=365)
+
+    assert owner.list_push_payloads() == []
+
+
+def test_expiry_hides_the_queued_messages_of_the_device(owner, platform, clock):
+    platform.provision_tracker(remaining_days=0)
+    platform.send_alarm()
+
+    clock.advance(days=1)
 
     assert owner.list_push_payloads() == []

@@ -33,7 +33,7 @@ class BearerClient:
 class Rider(BearerClient):
     """One signed-in phone."""
 
-    def bind(self, imei=IMEI, nickname="Bonneville"):
+    def bind_device(self, imei=IMEI, nickname="Bonneville"):
         return self.post("/devices", json={"imei": imei, "nickname": nickname})
 
     def get_device(self, imei=IMEI):
@@ -75,7 +75,7 @@ class Platform(BearerClient):
         super().__init__(client, PLATFORM_API_KEY)
         self.clock = clock
 
-    def provision(self, imei=IMEI, remaining_days=365, **fields):
+    def provision_tracker(self, imei=IMEI, remaining_days=365, **fields):
         expires_at = self.clock().date() + timedelta(days=remaining_days)
         body = {"expiresAt": expires_at.isoformat()} | fields
         return self.put(f"/platform/devices/{imei}", json=body).raise_for_status().json()
@@ -105,7 +105,7 @@ class Platform(BearerClient):
     def send_alarm(self, **fields):
         return self.post_alarms(self.build_alarm(**fields))
 
-    def acknowledge(self, command_id):
+    def acknowledge_command(self, command_id):
         return self.post(f"/platform/commands/{command_id}/ack")
 
 

@@ -42,18 +42,18 @@ class Recording:
     def park(self, minutes, drift_meters=0, correlation_seconds=120):
         """Stand still while the fixes wander within `drift_meters`, with isolated false speeds."""
         fix_count = max(round(minutes * 60 / self.interval_seconds), 1)
-        memory = np.exp(-self.interval_seconds / correlation_seconds)
+        autocorrelation = np.exp(-self.interval_seconds / correlation_seconds)
         innovations = self.random.normal(0, drift_meters * 0.4, (fix_count, 2))
         offsets, offset = np.zeros((fix_count, 2)), np.zeros(2)
-        for index, innovation in enumerate(innovations * np.sqrt(1 - memory**2)):
-            offset = offset * memory + innovation
+        for index, innovation in enumerate(innovations * np.sqrt(1 - autocorrelation**2)):
+            offset = offset * autocorrelation + innovation
             offset *= min(drift_meters / (np.hypot(*offset) + 1e-9), 1)
             offsets[index] = offset
         has_false_speed = (self.random.random(fix_count) < 0.05) & (drift_meters > 0)
         self.add_leg(offsets, has_false_speed * self.random.uniform(5, 15, fix_count))
         return self
 
-    def skip(self, minutes, north_meters=0):
+    def add_gap(self, minutes, north_meters=0):
         """Stay silent, and resume `north_meters` further north."""
         self.seconds += minutes * 60 - self.interval_seconds
         self.position = self.position + np.array([north_meters, 0])

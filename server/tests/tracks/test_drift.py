@@ -4,12 +4,12 @@ import pytest
 from sidestand.services.tracks.builder import build_track
 from tests.tracks.simulation import Recording, build_rows, remove_speeds
 
-with_and_without_speed = pytest.mark.parametrize("transform", [np.copy, remove_speeds])
-with_each_interval = pytest.mark.parametrize("interval_seconds", [1, 10, 60])
+parametrize_speed = pytest.mark.parametrize("transform", [np.copy, remove_speeds])
+parametrize_interval = pytest.mark.parametrize("interval_seconds", [1, 10, 60])
 
 
-@with_and_without_speed
-@with_each_interval
+@parametrize_speed
+@parametrize_interval
 @pytest.mark.parametrize("correlation_seconds", [0.01, 60, 600])
 def test_hours_of_drift_are_no_movement(interval_seconds, correlation_seconds, transform):
     rows = Recording(interval_seconds).park(8 * 60, 100, correlation_seconds).rows
@@ -21,7 +21,7 @@ def test_repeated_position_with_a_stuck_speed_is_no_movement():
     assert build_track(build_rows([(48.1, 11.5)] * 100, speed_kmh=40)).segments == []
 
 
-@with_each_interval
+@parametrize_interval
 @pytest.mark.parametrize("reported_kmh", [4, 0, np.nan])
 def test_slow_push_between_parked_periods_is_counted(interval_seconds, reported_kmh):
     recording = Recording(interval_seconds).park(60, drift_meters=20)
@@ -38,7 +38,7 @@ def test_push_in_stages_that_are_each_within_the_drift_is_counted():
     assert build_track(recording.rows).distance_meters == pytest.approx(450, rel=0.05)
 
 
-@with_each_interval
+@parametrize_interval
 def test_van_ride_that_reports_speed_zero_is_counted(interval_seconds):
     recording = Recording(interval_seconds).park(60, drift_meters=100)
     recording.move(5_000, kmh=50, reported_kmh=0).park(60, drift_meters=100)
@@ -46,7 +46,7 @@ def test_van_ride_that_reports_speed_zero_is_counted(interval_seconds):
     assert build_track(recording.rows).distance_meters == pytest.approx(5_000, rel=0.03)
 
 
-@with_and_without_speed
+@parametrize_speed
 @pytest.mark.parametrize("interval_seconds", [1, 10, 30])
 @pytest.mark.parametrize("stop_minutes", [0.5, 3])
 def test_route_with_many_stops_keeps_its_length(interval_seconds, stop_minutes, transform):
@@ -78,7 +78,7 @@ def test_parked_time_before_and_after_a_ride_is_not_duration():
 
 
 def test_silence_of_a_sleeping_tracker_before_a_ride_is_not_duration():
-    recording = Recording(interval_seconds=600).park(60).skip(minutes=8, north_meters=80)
+    recording = Recording(interval_seconds=600).park(60).add_gap(minutes=8, north_meters=80)
     recording.interval_seconds = 10
 
     track = build_track(recording.move(2_000).rows)

@@ -50,7 +50,7 @@ def test_multipath_jump_while_parked_is_no_movement(interval_seconds):
 
 
 def test_wrong_first_fix_after_a_night_of_silence_is_dropped():
-    rows = Recording().move(1_000).skip(minutes=600).move(1_000).rows
+    rows = Recording().move(1_000).add_gap(minutes=600).move(1_000).rows
     rows[10, 2] *= -1
 
     [_, segment] = build_track(rows).segments
@@ -59,7 +59,7 @@ def test_wrong_first_fix_after_a_night_of_silence_is_dropped():
 
 
 def test_impossible_jump_between_two_long_rides_keeps_both_and_is_not_counted():
-    rows = Recording().move(20_000).skip(minutes=1, north_meters=90_000).move(20_000).rows
+    rows = Recording().move(20_000).add_gap(minutes=1, north_meters=90_000).move(20_000).rows
 
     distances = [segment.distance_meters for segment in build_track(rows).segments]
 

@@ -17,7 +17,7 @@ def test_fewer_than_two_fixes_give_an_empty_track(rows):
 
 @pytest.mark.parametrize(("gap_seconds", "segment_count"), [(1_800, 1), (1_801, 2)])
 def test_track_splits_at_gaps_over_30_minutes(gap_seconds, segment_count):
-    rows = Recording().move(1_000).skip(gap_seconds / 60, north_meters=5_000).move(1_000).rows
+    rows = Recording().move(1_000).add_gap(gap_seconds / 60, north_meters=5_000).move(1_000).rows
 
     assert len(build_track(rows).segments) == segment_count
 
@@ -30,7 +30,7 @@ def test_track_splits_at_stops_over_30_minutes(stop_minutes, segment_count):
 
 
 def test_totals_sum_the_segments_without_the_gap():
-    rows = Recording().move(1_000).skip(minutes=60, north_meters=50_000).move(2_000, kmh=80).rows
+    rows = Recording().move(1_000).add_gap(minutes=60, north_meters=50_000).move(2_000, kmh=80).rows
 
     track = build_track(rows)
 
@@ -38,7 +38,7 @@ def test_totals_sum_the_segments_without_the_gap():
 
 
 def test_move_during_a_silence_shows_both_positions():
-    recording = Recording().park(60, drift_meters=20).skip(minutes=60, north_meters=50_000)
+    recording = Recording().park(60, drift_meters=20).add_gap(minutes=60, north_meters=50_000)
 
     segments = build_track(recording.park(60, drift_meters=20).rows).segments
 

@@ -47,8 +47,8 @@ def test_range_includes_both_ends_and_nothing_else(owner, platform):
 
 
 def test_another_device_is_not_in_the_track(owner, platform):
-    platform.provision(OTHER_IMEI)
-    owner.bind(OTHER_IMEI).raise_for_status()
+    platform.provision_tracker(OTHER_IMEI)
+    owner.bind_device(OTHER_IMEI).raise_for_status()
     send_ride(platform, imei=OTHER_IMEI)
 
     assert request_track(owner).json()["segments"] == []
@@ -90,7 +90,7 @@ def test_invalid_range_is_refused_with_its_cause(owner, start, code):
 
 
 def test_expired_device_has_no_track(owner, platform):
-    platform.provision(remaining_days=-1)
+    platform.provision_tracker(remaining_days=-1)
 
     assert get_error(request_track(owner)) == (403, "service_expired")
 

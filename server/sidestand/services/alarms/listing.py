@@ -50,11 +50,13 @@ async def list_alarms(
     if cursor is not None:
         statement = statement.where(tuple_(col(Alarm.ts), col(Alarm.id)) < decode_cursor(cursor))
     alarms = (await session.exec(statement)).all()
-    count_unread = select(func.count()).where(col(Alarm.device_id).in_(devices), IS_UNREAD)
+    unread_count_statement = select(func.count()).where(
+        col(Alarm.device_id).in_(devices), IS_UNREAD
+    )
     return AlarmPage(
         items=[AlarmResponse.from_row(alarm, devices[alarm.device_id]) for alarm in alarms[:limit]],
         next_cursor=encode_cursor(alarms[limit - 1]) if len(alarms) > limit else None,
-        unread_count=(await session.exec(count_unread)).one(),
+        unread_count=(await session.exec(unread_count_statement)).one(),
         server_time=now,
     )
 

@@ -1,4 +1,4 @@
-"""Offline alarms that the server raises when a tracker falls silent."""
+"""Offline alarms that the server raises after `OFFLINE_TIMEOUT` without a fix."""
 
 from datetime import date, datetime, timedelta
 
@@ -12,7 +12,7 @@ from sidestand.models.job import JobRun
 from sidestand.services.alarms.raising import raise_alarms
 from sidestand.services.alarms.rules import AlarmCandidate
 from sidestand.services.devices import lock_devices
-from sidestand.services.status import OFFLINE_AFTER
+from sidestand.services.status import OFFLINE_TIMEOUT
 
 JOB_NAME = "raise_offline_alarms"
 DOWNTIME_THRESHOLD = timedelta(minutes=1)
@@ -27,7 +27,7 @@ async def raise_offline_alarms(session: AsyncSession, now: datetime, today: date
     await session.commit()
     if is_paused:
         return
-    offline_cutoff = now - OFFLINE_AFTER
+    offline_cutoff = now - OFFLINE_TIMEOUT
     resumed_at = col(Tracker.service_resumed_at)
     conditions = (
         col(Device.last_fix_at) < offline_cutoff,

@@ -7,7 +7,7 @@ from enum import Enum, auto
 
 from sidestand.models.alarm import AlarmType
 from sidestand.models.device import Device
-from sidestand.services.status import OFFLINE_AFTER
+from sidestand.services.status import OFFLINE_TIMEOUT
 
 LOW_VOLTAGE_INTERVAL = timedelta(hours=1)
 # An older position says nothing about the ignition, and unknown ignition means alert.
@@ -85,7 +85,12 @@ def mark_raised(candidate: AlarmCandidate, batch: BatchHistory, now: datetime) -
         batch.low_voltage_times[device.id].append(candidate.ts)
     if candidate.type is AlarmType.OFFLINE:
         last_fix_at = device.last_fix_at
-        if last_fix_at is None or candidate.ts >= last_fix_at or now - last_fix_at > OFFLINE_AFTER:
+        if (
+            last_fix_at is None
+            # A fix can be dated a few minutes ahead.
+            or candidate.ts >= min(last_fix_at, now)
+            or now - last_fix_at > OFFLINE_TIMEOUT
+        ):
             device.is_outage_reported = True
         else:
             # A late report of a past outage must not suppress the alarm for the next one.

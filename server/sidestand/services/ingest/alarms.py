@@ -16,7 +16,7 @@ from sidestand.services.devices import lock_devices
 from sidestand.services.ingest.records import (
     MAX_CLOCK_SKEW,
     build_result,
-    check_binding,
+    find_binding_rejection,
     has_fix,
     list_outcomes,
     parse_batch,
@@ -52,7 +52,9 @@ async def record_alarms(
             continue
         candidate = build_candidate(device, record, now)
         expires_at = device.tracker.expires_at
-        if code := check_binding(candidate.ts, device.history_starts_at, expires_at, today):
+        if code := find_binding_rejection(
+            candidate.ts, device.history_starts_at, expires_at, today
+        ):
             rejections[index] = code
         else:
             candidates[index] = candidate

@@ -6,7 +6,7 @@ from datetime import date, datetime
 
 from sidestand.schemas.device import DeviceStatus
 from sidestand.schemas.platform import PositionRecord
-from sidestand.services.status import OFFLINE_AFTER, get_device_status
+from sidestand.services.status import OFFLINE_TIMEOUT, get_device_status
 
 # GPS drift stays within this radius. A parked bike beyond it is being pushed or carried.
 PARKED_RADIUS_METERS = 200
@@ -41,7 +41,7 @@ def apply_fix(state: DeviceState, fix: PositionRecord, now: datetime) -> None:
     if starts_new_status(state, fix):
         state.status_since, state.status_lat, state.status_lng = fix.ts, fix.lat, fix.lng
     # Buffered fixes from during an outage do not end it.
-    if state.is_outage_reported and now - fix.ts < OFFLINE_AFTER:
+    if state.is_outage_reported and now - fix.ts < OFFLINE_TIMEOUT:
         state.is_outage_reported = False
         state.outage_ended_at = now
     state.last_fix_at = fix.ts

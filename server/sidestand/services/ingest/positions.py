@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 from datetime import UTC, date, datetime, timedelta
+from typing import Any
 
-from pydantic import TypeAdapter
+from pydantic import TypeAdapter, ValidationError
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -23,7 +24,7 @@ from sidestand.services.ingest.position_storage import (
 from sidestand.services.ingest.records import (
     MAX_CLOCK_SKEW,
     Outcome,
-    check_binding,
+    find_binding_rejection,
     has_fix,
     list_outcomes,
     parse_batch,
@@ -34,6 +35,7 @@ GPS_EPOCH = datetime(1980, 1, 6, tzinfo=UTC)
 # The GPS week number has 10 bits. Old firmware reports dates this much too early.
 GPS_WEEK_ROLLOVER = timedelta(weeks=1024)
 ROLLOVER_TOLERANCE = timedelta(days=1)
+OPTIONAL_FIELD_NAMES = {"speedKmh", "heading", "accOn", "voltage"}
 
 POSITION_VALIDATOR = TypeAdapter(PositionRecord).validator
 
@@ -51,7 +53,9 @@ async def record_positions(
         state = states.get(fix.imei)
         if state is None:
             rejections[index] = RejectCode.DEVICE_NOT_BOUND
-        elif code := check_binding(fix.ts, state.history_starts_at, state.expires_at, today):
+        elif code := find_binding_rejection(
+            fix.ts, state.history_starts_at, state.expires_at, today
+        ):
             rejections[index] = code
         elif is_newest_fix(state, fix):
             apply_fix(state, fix, now)
@@ -68,8 +72,20 @@ async def record_positions(
     return list_outcomes(len(batch), rejections, duplicate_indices)
 
 
+def validate_position(value: Any) -> PositionRecord:
+    """Treat an unusable optional reading as missing, so that it never costs the location."""
+    try:
+        record: PositionRecord = POSITION_VALIDATOR.validate_python(value)
+    except ValidationError as error:
+        field_names = {details["loc"][0] if details["loc"] else "" for details in error.errors()}
+        if not field_names <= OPTIONAL_FIELD_NAMES:
+            raise
+        record = POSITION_VALIDATOR.validate_python(value | dict.fromkeys(field_names))
+    return record
+
+
 def parse_position(value: object, now: datetime) -> PositionRecord | RejectCode:
-    record: PositionRecord = POSITION_VALIDATOR.validate_python(value)
+    record = validate_position(value)
     if not has_fix(record.lat, record.lng):
         return RejectCode.NO_FIX
     age = now - record.ts

@@ -24,10 +24,6 @@ REJECT_CODE_BY_FIELD: dict[str | int, RejectCode] = {
     "ts": RejectCode.INVALID_TIME,
     "lat": RejectCode.INVALID_COORDINATES,
     "lng": RejectCode.INVALID_COORDINATES,
-    "speedKmh": RejectCode.INVALID_SPEED,
-    "heading": RejectCode.INVALID_HEADING,
-    "accOn": RejectCode.INVALID_ACC_ON,
-    "voltage": RejectCode.INVALID_VOLTAGE,
 }
 
 
@@ -82,7 +78,7 @@ def get_reject_code(error: ValidationError) -> RejectCode:
     return REJECT_CODE_BY_FIELD.get(field_name, RejectCode.INVALID_RECORD)
 
 
-def check_binding(
+def find_binding_rejection(
     ts: datetime, history_starts_at: datetime | None, expires_at: date, today: date
 ) -> RejectCode | None:
     """Return why a bound device may not store a record dated `ts`, if it may not."""

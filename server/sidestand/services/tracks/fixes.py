@@ -102,7 +102,7 @@ def mark_runs(mask: Mask, is_run_selected: Mask) -> Mask:
     return selection
 
 
-def is_near_in_time(fixes: Fixes, steps: Indices, is_marked: Mask, seconds: float) -> Mask:
+def find_steps_near_in_time(fixes: Fixes, steps: Indices, is_marked: Mask, seconds: float) -> Mask:
     """Mark the `steps` that start within `seconds` of the start of a step in `is_marked`."""
     marked_times, times = fixes.epoch_seconds[:-1][is_marked], fixes.epoch_seconds[steps]
     return marked_times.searchsorted(times - seconds) < marked_times.searchsorted(times + seconds)

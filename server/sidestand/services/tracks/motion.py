@@ -11,7 +11,7 @@ from sidestand.services.tracks.fixes import (
     Mask,
     compute_norms,
     find_runs,
-    is_near_in_time,
+    find_steps_near_in_time,
     mark_runs,
 )
 
@@ -22,7 +22,7 @@ class RunLength(NamedTuple):
     meters: float
 
 
-# A receiver at rest wanders up to 100 m from its true position and reports up to 15 km/h.
+# A stationary receiver drifts up to 100 m from its true position and reports up to 15 km/h.
 DRIFT_RADIUS_METERS = 110
 DRIFT_DIAMETER_METERS = 2 * DRIFT_RADIUS_METERS
 MIN_RIDING_KMH = 18
@@ -53,10 +53,10 @@ def find_rolling_steps(fixes: Fixes) -> Mask:
     Without a reported speed, motion shows as steps that continue in a similar direction.
     Drift can imitate both, so slow motion counts only within a few minutes of real travel.
     """
-    speed_kmh = fill_dips(fixes.speed_kmh, MIN_RIDING_KMH)
+    speed_kmh = fill_speed_dropouts(fixes.speed_kmh, MIN_RIDING_KMH)
     reported_kmh = np.minimum(speed_kmh[:-1], speed_kmh[1:])
     is_reported = (reported_kmh >= MIN_ROLLING_KMH) & (
-        fill_dips(fixes.step_kmh, MIN_ROLLING_KMH) >= MIN_ROLLING_KMH
+        fill_speed_dropouts(fixes.step_kmh, MIN_ROLLING_KMH) >= MIN_ROLLING_KMH
     )
     is_inferred = (
         np.isnan(reported_kmh) & (fixes.step_kmh >= MIN_ROLLING_KMH) & find_straight_steps(fixes)
@@ -67,13 +67,15 @@ def find_rolling_steps(fixes: Fixes) -> Mask:
     slow_steps = np.flatnonzero(is_sustained & ~is_riding)
 
     is_travel = is_riding.copy()
-    is_travel[slow_steps] = leaves_drift_area(fixes, slow_steps)
+    is_travel[slow_steps] = find_steps_beyond_drift(fixes, slow_steps)
     is_rolling = is_riding.copy()
-    is_rolling[slow_steps] = is_near_in_time(fixes, slow_steps, is_travel, MAX_ROLLING_SECONDS)
+    is_rolling[slow_steps] = find_steps_near_in_time(
+        fixes, slow_steps, is_travel, MAX_ROLLING_SECONDS
+    )
     return is_rolling
 
 
-def leaves_drift_area(fixes: Fixes, steps: Indices) -> Mask:
+def find_steps_beyond_drift(fixes: Fixes, steps: Indices) -> Mask:
     """Mark the `steps` around which the position changes by more than drift can explain."""
     seconds = fixes.epoch_seconds
     earlier = np.searchsorted(seconds, seconds[steps] - TRAVEL_WINDOW_SECONDS)
@@ -81,7 +83,7 @@ def leaves_drift_area(fixes: Fixes, steps: Indices) -> Mask:
     return compute_norms(fixes.ecef[later] - fixes.ecef[earlier]) > DRIFT_DIAMETER_METERS
 
 
-def fill_dips(speed_kmh: Floats, min_neighbor_kmh: float) -> Floats:
+def fill_speed_dropouts(speed_kmh: Floats, min_neighbor_kmh: float) -> Floats:
     """Bridge one low value between two fast ones: a tight turn, or a repeated position."""
     padded_kmh = np.concatenate([[0], speed_kmh, [0]])
     neighbor_kmh = np.minimum(padded_kmh[:-2], padded_kmh[2:])

@@ -11,7 +11,7 @@ from sidestand.services.tracks.fixes import (
     compute_norms,
     compute_prefix_sums,
     find_runs,
-    is_near_in_time,
+    find_steps_near_in_time,
     mark_runs,
     split_at_steps,
 )
@@ -59,12 +59,12 @@ def find_stationary_steps(fixes: Fixes, is_rolling: Mask) -> tuple[Indices, Floa
     candidates = np.flatnonzero(~is_rolling & ~is_stationary)
     for window_seconds in STATIONARY_WINDOWS_SECONDS:
         trend = compute_trend(fixes, candidates, window_seconds)
-        is_level = has_no_trend(trend)
-        is_stationary[candidates[is_level]] = True
-        centers[candidates[is_level]] = trend.center[is_level]
+        is_trendless = has_no_trend(trend)
+        is_stationary[candidates[is_trendless]] = True
+        centers[candidates[is_trendless]] = trend.center[is_trendless]
         is_explained = is_stationary | is_rolling
         candidates = candidates[
-            ~is_near_in_time(fixes, candidates, is_explained, 2 * window_seconds)
+            ~find_steps_near_in_time(fixes, candidates, is_explained, 2 * window_seconds)
         ]
         if len(candidates) == 0:
             break
