@@ -33,6 +33,13 @@ def upgrade() -> None:
             "device_id", "ts", postgresql_include=["lat", "lng", "speed_kmh", "acc_on"]
         ),
     )
+    # Only vacuumed rows are read from the index alone. By default, autovacuum waits until a fifth
+    # of the table is new, which in a large table is more than the week that riders replay.
+    op.execute("""
+        ALTER TABLE positions SET (
+            autovacuum_vacuum_insert_scale_factor = 0, autovacuum_vacuum_insert_threshold = 1000000
+        )
+    """)
     op.create_table(
         "rate_limit_counters",
         sa.Column("key", sa.String(), nullable=False),

@@ -101,9 +101,8 @@ async def authenticate_caller(
     return caller
 
 
-async def authenticate_platform(
-    credentials: Annotated[Credentials, Depends(PLATFORM_KEY_SCHEME)], request: Request
-) -> None:
+async def authenticate_platform(request: Request) -> None:
+    credentials = await PLATFORM_KEY_SCHEME(request)
     expected_key = get_context(request).settings.platform_api_key.get_secret_value().encode()
     if credentials is None or not compare_digest(credentials.credentials.encode(), expected_key):
         raise ApiError(ErrorCode.UNAUTHORIZED, "The bearer token must be the platform's API key")

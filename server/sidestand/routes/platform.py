@@ -1,11 +1,14 @@
-from typing import Annotated
+from collections.abc import Callable, Coroutine
+from typing import Annotated, Any
 
-from fastapi import APIRouter, BackgroundTasks, Body, Depends, Request, status
+from fastapi import APIRouter, BackgroundTasks, Body, Depends, Request, Response, status
+from fastapi.routing import APIRoute
 from pydantic import SkipValidation
 from sqlmodel import col
 
 from sidestand.models.device import Device
 from sidestand.routes.dependencies import (
+    PLATFORM_KEY_SCHEME,
     Context,
     CurrentTime,
     DatabaseSession,
@@ -34,8 +37,26 @@ MAX_INGEST_BODY_BYTES = 4 * 1024 * 1024
 PositionBatch = Annotated[PositionRecord | list[PositionRecord], SkipValidation, Body()]
 AlarmBatch = Annotated[AlarmRecord | list[AlarmRecord], SkipValidation, Body()]
 
+
+class PlatformRoute(APIRoute):
+    """Checks the key first. FastAPI parses the body, of up to 4 MiB, before any dependency runs."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def authenticate_and_handle(request: Request) -> Response:
+            await authenticate_platform(request)
+            return await handle_request(request)
+
+        return authenticate_and_handle
+
+
+# The dependency only documents the key.
 router = APIRouter(
-    prefix="/platform", tags=["platform"], dependencies=[Depends(authenticate_platform)]
+    prefix="/platform",
+    tags=["platform"],
+    route_class=PlatformRoute,
+    dependencies=[Depends(PLATFORM_KEY_SCHEME)],
 )
 
 

@@ -4,11 +4,19 @@ from contextlib import ExitStack
 import psycopg
 import pytest
 
+from sidestand.clock import get_system_time
 from tests.account.conftest import smtp_server  # noqa: F401
 from tests.faults.database_control import DatabaseControl
 from tests.faults.ingest import bind_devices
 from tests.faults.server_process import ServerProcess
 from tests.support.clients import sign_up
+
+
+@pytest.fixture
+def clock(clock):
+    """Starts at the time of the server processes, which would find an older session expired."""
+    clock.now = get_system_time()
+    return clock
 
 
 @pytest.fixture

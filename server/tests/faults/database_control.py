@@ -66,7 +66,13 @@ class DatabaseControl:
     @contextmanager
     def cause_outage(self):
         self.alter_database(SQL("ALLOW_CONNECTIONS false"))
-        self.drop_connections()
+
+        def drop_remaining_connections():
+            """A connection that was still starting is missed by the first attempt."""
+            self.drop_connections()
+            return self.count_connections() == 0
+
+        wait_until(drop_remaining_connections, "every connection is dropped")
         yield
         self.alter_database(SQL("ALLOW_CONNECTIONS true"))
 

@@ -5,9 +5,11 @@ import asyncio
 import psycopg
 import pytest
 from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError
 
-from sidestand.database import DATABASE_UNAVAILABLE_ERRORS
+from sidestand.database import DATABASE_UNAVAILABLE_ERRORS, POOL_SIZE
 from sidestand.models.position import Position
+from sidestand.services.ingest.position_writer import FULL_GROUP_RECORD_COUNT, MAX_TRANSACTION_COUNT
 from tests.faults.database_control import DatabaseControl
 from tests.support.clients import IMEI, OTHER_IMEI, build_ingest_result
 from tests.support.databases import count_rows, drop_connections
@@ -97,3 +99,28 @@ def test_locked_device_does_not_block_other_devices(
 
         assert count_rows(database, Position) == 1
     assert blocked.result().accepted_count == 1
+
+
+def test_record_that_the_database_refuses_fails_only_its_request(
+    write_together, build_record, database
+):
+    database.connection().execute(text("ALTER TABLE positions ADD CHECK (lat < 50)"))
+    database.commit()
+
+    error, result = write_together([build_record(IMEI, lat=60)], [build_record(OTHER_IMEI)])
+
+    assert isinstance(error, IntegrityError)
+    assert result.accepted_count == 1
+
+
+def test_backlog_of_positions_leaves_connections_for_alarms(
+    client, writer, platform, build_record, database_url
+):
+    batch = [build_record(IMEI)] * FULL_GROUP_RECORD_COUNT
+    with psycopg.connect(database_url) as connection:
+        connection.execute("SELECT FROM devices WHERE imei = %s FOR UPDATE", [IMEI])
+        for _ in range(POOL_SIZE + 2):
+            client.portal.start_task_soon(writer.write_batch, batch)
+        DatabaseControl(connection).wait_until_blocked(MAX_TRANSACTION_COUNT)
+
+        assert platform.send_alarm(imei=OTHER_IMEI) == build_ingest_result(accepted=1)

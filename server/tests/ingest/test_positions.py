@@ -156,3 +156,11 @@ def test_concurrent_batches_that_share_devices_all_commit(rider, platform, datab
         "2027-01-10T12:05:00Z"
     }
     assert len(rider.list_alarms()) == 10
+
+
+def test_key_is_checked_before_the_body_is_parsed(client):
+    headers = {"Content-Type": "application/json"}
+
+    response = client.post("/platform/positions", content="[{", headers=headers)
+
+    assert response.status_code == 401

@@ -35,7 +35,7 @@ GPS_EPOCH = datetime(1980, 1, 6, tzinfo=UTC)
 # The GPS week number has 10 bits. Old firmware reports dates this much too early.
 GPS_WEEK_ROLLOVER = timedelta(weeks=1024)
 ROLLOVER_TOLERANCE = timedelta(days=1)
-OPTIONAL_FIELD_NAMES = {"speedKmh", "heading", "accOn", "voltage"}
+OPTIONAL_FIELD_NAMES = {"speedKmh", "speed_kmh", "heading", "accOn", "acc_on", "voltage"}
 
 POSITION_VALIDATOR = TypeAdapter(PositionRecord).validator
 
