@@ -33,7 +33,7 @@ export default defineConfig<PhoneOptions>({
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
-  workers: process.env.CI ? 2 : 1,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
