@@ -56,15 +56,17 @@ async def queue_test_message(session: AsyncSession, caller: Caller, now: datetim
 async def list_messages(
     session: AsyncSession, caller: Caller, today: date
 ) -> Sequence[PushMessage]:
-    is_expired = (
+    """Leave out the alarms of expired devices. Their reminders hold no position, and stay."""
+    is_expired_alarm = (
         select(Device)
         .join(Tracker)
         .where(Device.id == PushMessage.device_id, Tracker.expires_at < today)
+        .where(col(PushMessage.payload)["kind"].as_string() == "alarm")
         .exists()
     )
     statement = (
         select(PushMessage)
-        .where(PushMessage.session_id == caller.session_id, ~is_expired)
+        .where(PushMessage.session_id == caller.session_id, ~is_expired_alarm)
         .order_by(col(PushMessage.sequence_number))
         .limit(MAX_LISTED_MESSAGES)
     )

@@ -145,7 +145,7 @@ def test_renewal_withdraws_a_queued_reminder(owner, platform, run_job):
     assert owner.list_push_payloads() == []
 
 
-def test_expiry_hides_the_queued_messages_of_the_device(owner, platform, clock):
+def test_expiry_hides_the_queued_alarms_of_the_device(owner, platform, clock):
     platform.provision_tracker(remaining_days=0)
     platform.send_alarm()
 
