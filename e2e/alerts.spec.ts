@@ -3,8 +3,6 @@ import { format, subMinutes } from 'date-fns';
 import { getNotifications, setAlertStatus, waitForPushRegistration } from './support/alerts';
 import { expect, test as baseTest, waitForMailedCode, type TestTracker } from './support/fixtures';
 
-test.use({ isNotificationTrayShown: true });
-
 const test = baseTest.extend<{ tracker: TestTracker }>({
   tracker: async ({ bindTracker }, provide) => {
     const tracker = await bindTracker();
@@ -12,6 +10,8 @@ const test = baseTest.extend<{ tracker: TestTracker }>({
     await provide(tracker);
   },
 });
+
+test.use({ isNotificationTrayShown: true });
 
 test.describe('with the app open', () => {
   test.beforeEach(async ({ page, openApp, tracker }) => {
